@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { createTextSchema, nameSchema } from './common.ts';
+
+export const customerInputSchema = z.object({
+  name: nameSchema,
+  tax_id: createTextSchema(40).optional(),
+  phone: createTextSchema(40).optional(),
+  email: createTextSchema(254)
+    .toLowerCase()
+    .pipe(z.email().or(z.literal('')))
+    .optional(),
+  active: z.boolean().optional(),
+});
+export type CustomerInput = z.output<typeof customerInputSchema>;
+export const customerChangesSchema = customerInputSchema.partial();
+
+export interface Customer extends Required<CustomerInput> {
+  id: string;
+}

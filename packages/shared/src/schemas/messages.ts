@@ -1,0 +1,7 @@
+export interface Message {
+  id: string;
+  order_id: string;
+  sender_id: string;
+  body: string;
+  sent_at: string;
+}
