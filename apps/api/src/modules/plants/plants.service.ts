@@ -1,0 +1,33 @@
+import type { Plant, PlantInput } from '@pourpace/shared/schemas/plants';
+import type { ServerContext } from '../../context.ts';
+import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import type { CurrentUser } from '../auth/accounts.ts';
+
+export function listPlants({ db }: ServerContext, { company_id }: CurrentUser): Promise<Plant[]> {
+  return db.selectFrom('plants').selectAll().where('company_id', '=', company_id).orderBy('name').execute();
+}
+
+export function getPlant({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<Plant> {
+  return getCompanyRecord(db, 'plants', { company_id, id });
+}
+
+export function createPlant({ db }: ServerContext, { company_id }: CurrentUser, input: PlantInput): Promise<Plant> {
+  return db
+    .insertInto('plants')
+    .values({ ...input, company_id })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updatePlant(
+  { db }: ServerContext,
+  { company_id }: CurrentUser,
+  id: string,
+  changes: Partial<PlantInput>,
+): Promise<Plant> {
+  return updateCompanyRecord(db, 'plants', { company_id, id }, changes);
+}
+
+export function deletePlant({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<void> {
+  return deleteCompanyRecord(db, 'plants', { company_id, id });
+}

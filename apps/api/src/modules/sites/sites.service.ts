@@ -1,0 +1,45 @@
+import type { Page } from '@pourpace/shared/schemas/common';
+import type { Site, SiteInput, SiteQuery } from '@pourpace/shared/schemas/sites';
+import type { ServerContext } from '../../context.ts';
+import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import { matchSearch } from '../../db/search.ts';
+import { fetchPage, NAME_ORDER } from '../../http/pagination.ts';
+import type { CurrentUser } from '../auth/accounts.ts';
+
+const SEARCH_COLUMNS = ['name', 'address'] as const;
+
+export function listSites(
+  { db }: ServerContext,
+  { company_id }: CurrentUser,
+  { customer_id, search, ...page }: SiteQuery,
+): Promise<Page<Site>> {
+  let query = db.selectFrom('sites').selectAll().where('company_id', '=', company_id);
+  if (customer_id) query = query.where('customer_id', '=', customer_id);
+  if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
+  return fetchPage(query, page, NAME_ORDER);
+}
+
+export function getSite({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<Site> {
+  return getCompanyRecord(db, 'sites', { company_id, id });
+}
+
+export function createSite({ db }: ServerContext, { company_id }: CurrentUser, input: SiteInput): Promise<Site> {
+  return db
+    .insertInto('sites')
+    .values({ ...input, company_id })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateSite(
+  { db }: ServerContext,
+  { company_id }: CurrentUser,
+  id: string,
+  changes: Partial<SiteInput>,
+): Promise<Site> {
+  return updateCompanyRecord(db, 'sites', { company_id, id }, changes);
+}
+
+export function deleteSite({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<void> {
+  return deleteCompanyRecord(db, 'sites', { company_id, id });
+}

@@ -1,0 +1,3 @@
+import type { Database } from '../../db/database.ts';
+
+export const insertDefaultTestStandards: (db: Database, companyId: string) => Promise<void> = async () => {}; // TODO
