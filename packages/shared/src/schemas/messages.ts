@@ -1,3 +1,6 @@
+// TODO
+export type MessageInput = { id: string; body: string };
+
 export interface Message {
   id: string;
   order_id: string;

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface DialogState {
+  dialog: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  /** The mounted `DialogHost` components, outermost first. The last one shows the dialog. */
+  hostIds: string[];
+}
+
+export const useDialogStore = create<DialogState>(() => ({ dialog: null, hostIds: [] }));
+
+export function closeDialog(isConfirmed: boolean): void {
+  useDialogStore.getState().dialog?.resolve(isConfirmed);
+  useDialogStore.setState({ dialog: null });
+}
+
+/** Shows the app's confirmation dialog, and resolves to whether the user confirmed. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  closeDialog(false);
+  return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
+}
+
+/** Returns the function that unregisters the host. */
+export function registerDialogHost(hostId: string): () => void {
+  useDialogStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => useDialogStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
