@@ -1,0 +1,21 @@
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFiles: ['<rootDir>/test/support/library-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/console-check.ts'],
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/start-api.ts',
+  globalTeardown: '<rootDir>/test/support/stop-api.ts',
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createProject('android', ['<rootDir>/test/**/*.test.ts?(x)']),
+    // The acceptance checks and the native adapters run on both platforms; the other tests have no platform branch.
+    createProject('ios', ['<rootDir>/test/{acceptance,device}/*.test.ts?(x)']),
+  ],
+};

@@ -1,0 +1,29 @@
+import type { Trip } from '@pourpace/shared/schemas/trips';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/use-session';
+import { enqueueRejection } from '../../offline/trip-writes';
+import { ReasonSheet } from '../form/ReasonSheet';
+import { Button } from '../ui/Button';
+
+export function RejectLoadButton({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const { queue } = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="danger" icon="close-circle-outline" label={t('driver.reject')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ReasonSheet
+          destructive
+          title={t('driver.rejectTitle')}
+          subtitle={t('driver.rejectHint')}
+          commonReasons={t('driver.rejectionReasons', { returnObjects: true })}
+          confirmLabel={t('driver.confirmRejection')}
+          onConfirm={(reason) => enqueueRejection(queue, trip, reason)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { isLoadFinished } from '@pourpace/shared/rules/order-state';
+import { getLocalDate, getMinutesBetween } from '@pourpace/shared/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useNow } from '../../hooks/use-now';
+import { formatDuration, joinDetails } from '../../i18n/formatter';
+import type { DriverTrip } from '../../offline/trip-projection';
+import { colors } from '../../theme/theme';
+import { LoadBadge } from '../loads/LoadBadge';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { HeroCard } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { Column, Row } from '../ui/Layout';
+import { StepProgress } from '../ui/ProgressBar';
+import { openDialer, openDirections } from './open-external-apps';
+
+const COUNTDOWN_INTERVAL_MS = 10_000;
+const COUNTDOWN_WARNING_MINUTES = 15;
+
+/** The time left to pour, counted from Loading; before that step, the time at which loading is due. */
+function TimeFigure({ trip }: { trip: DriverTrip }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const now = useNow(COUNTDOWN_INTERVAL_MS);
+  const loadingStep = trip.steps.find((step) => step.status.kind === 'loading');
+  if (!loadingStep) return <Figure label={t('driver.loadAt')} value={formatTime(trip.loading_due_at)} />;
+  if (isLoadFinished(trip.state)) return <Figure label={t('driver.loadedAt')} value={formatTime(loadingStep.at)} />;
+
+  const elapsedMinutes = Math.floor(Math.max(0, getMinutesBetween(loadingStep.at, now)));
+  const minutesLeft = trip.mix.discharge_limit_minutes - elapsedMinutes;
+  if (minutesLeft < 0)
+    return <Figure label={t('driver.overLimit')} value={formatDuration(-minutesLeft)} color={colors.danger} />;
+  const color = minutesLeft <= COUNTDOWN_WARNING_MINUTES ? colors.warning : colors.text;
+  return <Figure label={t('driver.pourWithin')} value={formatDuration(minutesLeft)} color={color} />;
+}
+
+function TripShortcuts({ trip }: { trip: DriverTrip }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { contact_phone } = trip.site;
+  const destination = trip.steps.length === 0 ? trip.plant : trip.site;
+  return (
+    <Row style={{ flexWrap: 'wrap' }}>
+      {trip.nextStatus && (
+        <Button
+          fill
+          variant="secondary"
+          icon="navigate"
+          label={t('driver.navigate')}
+          onPress={() => openDirections(destination)}
+        />
+      )}
+      {contact_phone !== '' && (
+        <Button
+          fill
+          variant="secondary"
+          icon="call"
+          label={t('driver.call')}
+          onPress={() => openDialer(contact_phone)}
+        />
+      )}
+      <Button
+        fill
+        variant="secondary"
+        icon="chatbubble"
+        label={t('driver.chat')}
+        onPress={() => navigation.navigate('Thread', { orderId: trip.order_id })}
+      />
+    </Row>
+  );
+}
+
+export function TripCard({ trip }: { trip: DriverTrip }): ReactNode {
+  const { t } = useTranslation();
+  const { timezone, getToday, formatTime, formatDateTime, formatVolume } = useFormatter();
+  const isToday = getLocalDate(trip.scheduled_at, timezone) === getToday();
+  const dueTime = isToday ? formatTime(trip.scheduled_at) : formatDateTime(trip.scheduled_at);
+  const progress = { reachedCount: trip.steps.length, stepCount: trip.workflow.items.length };
+  return (
+    <HeroCard>
+      <Row justify="space-between">
+        <AppText variant="overline" color={colors.secondaryText}>
+          {t('driver.ticket', { number: trip.ticket_no ?? '' })}
+        </AppText>
+        <LoadBadge load={trip} />
+      </Row>
+      <Column>
+        <AppText variant="headline" numberOfLines={3}>
+          {trip.site.name}
+        </AppText>
+        <AppText variant="caption" color={colors.secondaryText}>
+          {joinDetails(trip.site.address, t('driver.due', { time: dueTime }))}
+        </AppText>
+      </Column>
+      <StepProgress label={t('format.stepProgress', progress)} {...progress} />
+      <Row align="flex-start">
+        <Figure label={t('driver.volume')} value={formatVolume(trip.volume)} />
+        <Figure label={t('driver.mix')} value={trip.mix.code} />
+        <TimeFigure trip={trip} />
+      </Row>
+      <TripShortcuts trip={trip} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,2 @@
+// TODO
+export type MapService = object;

@@ -1,0 +1,4 @@
+import type { AuthBrowser } from '../auth-browser';
+
+// TODO
+export const systemAuthBrowser: AuthBrowser = {};

@@ -1,0 +1,4 @@
+import type { MapService } from '../map';
+
+// TODO
+export const googleMap: MapService = {};

@@ -1,0 +1,4 @@
+import type { NotificationService } from '../notifications';
+
+// TODO
+export const expoNotifications: NotificationService = {};

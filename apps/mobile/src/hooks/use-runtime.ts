@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import type { DeviceServices } from '../device/device-services';
+import type { AppRuntime } from '../session/app-runtime';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+export function useDevice(): DeviceServices {
+  return useRuntime().device;
+}

@@ -1,0 +1,4 @@
+// TODO
+export function useUnreadMessageCount(): number {
+  return 0;
+}
