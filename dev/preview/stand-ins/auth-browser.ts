@@ -1,0 +1,4 @@
+import type { AuthBrowser } from '@pourpace/mobile/src/device/auth-browser';
+
+// TODO
+export const popupAuthBrowser: AuthBrowser = {};

@@ -1,0 +1,4 @@
+import type { MapService } from '@pourpace/mobile/src/device/map';
+
+// TODO
+export const gridMap: MapService = {};

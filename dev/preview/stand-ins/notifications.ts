@@ -1,0 +1,4 @@
+import type { NotificationService } from '@pourpace/mobile/src/device/notifications';
+
+// TODO
+export const previewNotifications: NotificationService = {};

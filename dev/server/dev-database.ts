@@ -1,0 +1,11 @@
+import pg from 'pg';
+import { DEV_DATABASE_URL, queryMaintenanceDatabase } from '../../apps/api/test/support/databases.ts';
+
+/** Creates the database that DATABASE_URL names, unless it exists. */
+export async function createDevDatabase(): Promise<void> {
+  const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
+  const { rowCount } = await queryMaintenanceDatabase('select from pg_database where datname = $1', [name]);
+  if (rowCount === 0) {
+    await queryMaintenanceDatabase(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  }
+}
