@@ -7,6 +7,7 @@ import { createCompanyRouter } from '../modules/company/company.routes.ts';
 import { createCustomersRouter } from '../modules/customers/customers.routes.ts';
 import { createDispatchRouter } from '../modules/dispatch/dispatch.routes.ts';
 import { createFeaturesRouter } from '../modules/features/features.routes.ts';
+import { createFleetRouter } from '../modules/fleet/fleet.routes.ts';
 import { createGeocodingRouter } from '../modules/geocoding/geocoding.routes.ts';
 import { createHealthRouter } from '../modules/health/health.routes.ts';
 import { createImportsRouter } from '../modules/imports/imports.routes.ts';
@@ -62,6 +63,7 @@ export function createApiRouter(context: ServerContext): Router {
   router.use(createStatusEventsRouter(context));
   router.use(createTicketsRouter(context));
   router.use(createPositionsRouter(context));
+  router.use(createFleetRouter(context));
   router.use(createMessagesRouter(context));
   router.use(createNotificationsRouter(context));
   router.use(createTestStandardsRouter(context));
