@@ -20,5 +20,8 @@ export async function saveScreenshot(page, name) {
   await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
   await page.waitForTimeout(SETTLE_DELAY_MS);
   const { width, height } = test.info().project.use.viewport;
-  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${width}x${height}/${name}.png` });
+  await page.screenshot({
+    path: `${SCREENSHOT_DIRECTORY}/${width}x${height}/${name}.png`,
+    style: '#device-controls { display: none !important; }',
+  });
 }

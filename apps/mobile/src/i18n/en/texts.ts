@@ -18,6 +18,7 @@ import { tripStatuses } from './trip-statuses';
 import { users } from './users';
 import { common, form, format, loadStates, menu, orderStates, roles } from './common';
 import { commonErrorReasons, errorCodes } from './errors';
+import { sharing } from './sharing';
 import { sync } from './sync';
 
 const topics = {
@@ -35,6 +36,7 @@ const topics = {
   orders,
   quality,
   reports,
+  sharing,
   sync,
   tickets,
   tracking,
