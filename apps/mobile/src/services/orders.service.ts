@@ -4,7 +4,7 @@ import type { Order, OrderQuery } from '@pourpace/shared/schemas/orders';
 import type { ApiClient } from './api-client';
 
 export function fetchOrders(api: ApiClient, query: Partial<OrderQuery>): Promise<Page<Order>> {
-  return api.get('/orders', query);
+  return api.get('/orders', { ...query, state: query.state?.join(',') });
 }
 
 export function fetchOrder(api: ApiClient, orderId: string): Promise<Order> {

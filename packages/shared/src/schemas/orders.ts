@@ -34,8 +34,16 @@ export type OrderInput = z.output<typeof orderInputSchema>;
 export const orderChangesSchema = orderInputSchema.extend({ version: z.int32().min(1) }).partial();
 export type OrderChanges = z.output<typeof orderChangesSchema>;
 
+const stateListSchema = z
+  .string()
+  .transform((states) => states.split(','))
+  .pipe(z.array(orderStateSchema));
+
 export const orderQuerySchema = searchQuerySchema.extend({
-  state: orderStateSchema.optional(),
+  /** Comma-separated in the URL. */
+  state: stateListSchema.optional(),
+  /** By requested time. */
+  sort: z.enum(['asc', 'desc']).default('desc'),
   from: localDateSchema.optional(),
   to: localDateSchema.optional(),
 });
@@ -48,6 +56,8 @@ export interface Order {
   /** Increases with each edit. A change that names an older version gets `version_conflict`. */
   version: number;
   on_hold: boolean;
+  /** The site needs no more concrete, so the order is not short of its `volume`. */
+  finished_early: boolean;
   customer_id: string;
   customer_name: string;
   site_id: string;

@@ -13,6 +13,7 @@ create table orders (
   state text not null default 'draft' check (state in ('draft', 'confirmed', 'in_progress', 'completed', 'cancelled')),
   version integer not null default 1,
   on_hold boolean not null default false,
+  finished_early boolean not null default false,
   customer_id uuid not null,
   site_id uuid not null,
   plant_id uuid not null,

@@ -17,6 +17,7 @@ interface OrdersTable extends CompanyTable {
   state: Generated<OrderState>;
   version: Generated<number>;
   on_hold: Generated<boolean>;
+  finished_early: Generated<boolean>;
   customer_id: string;
   site_id: string;
   plant_id: string;

@@ -28,7 +28,7 @@ export function selectVisibleOrders(db: Database, user: CurrentUser): OrderSelec
     .innerJoin('plants', 'plants.id', 'orders.plant_id')
     .innerJoin('mix_designs', 'mix_designs.id', 'orders.mix_id')
     .select(['orders.id', 'number', 'state', 'version', 'on_hold', 'purchase_order', 'created_by', 'created_at'])
-    .select(['volume', 'requested_at', 'pour_rate', 'load_size', 'conflict_window_minutes'])
+    .select(['volume', 'requested_at', 'pour_rate', 'load_size', 'conflict_window_minutes', 'finished_early'])
     .select(['orders.customer_id', 'customers.name as customer_name', 'plant_id', 'plants.name as plant_name'])
     .select(['site_id', 'sites.name as site_name', 'sites.address as site_address'])
     .select(['sites.lat as site_lat', 'sites.lng as site_lng', 'sites.geofence_m as site_geofence_m'])
@@ -44,21 +44,20 @@ export function getOrder(db: Database, user: CurrentUser, id: string): Promise<O
     .executeTakeFirstOrThrow(() => createNotFoundError('orders', id));
 }
 
-/** Lists orders, latest first. */
 export function listOrders(
   db: Database,
   user: CurrentUser,
-  { state, from, to, search, ...page }: OrderQuery,
+  { state, from, to, search, sort, ...page }: OrderQuery,
 ): Promise<Page<Order>> {
   let query = selectVisibleOrders(db, user);
-  if (state) query = query.where('state', '=', state);
+  if (state) query = query.where('state', 'in', state);
   if (from) query = query.where(LIST_TIME, '>=', getDayStart(from, user.timezone));
   if (to) query = query.where(LIST_TIME, '<', getDayEnd(to, user.timezone));
   if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
   return fetchPage(query, page, {
     sortExpression: LIST_TIME,
     idColumn: 'orders.id',
-    direction: 'desc',
+    direction: sort,
     getSortValue: (order) => order.requested_at ?? order.created_at,
   });
 }
