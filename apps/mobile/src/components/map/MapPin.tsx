@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, colors, radii, spacing } from '../../theme/theme';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+const DISC_SIZE = 34;
+
+/** Google Maps draws a marker as a bitmap, which needs a fixed size. */
+export const PIN_SIZE = { width: 144, height: 58 };
+/** The centre of the disc, as fractions of `PIN_SIZE`. */
+export const PIN_ANCHOR = { x: 0.5, y: DISC_SIZE / 2 / PIN_SIZE.height };
+
+export interface MapPinProps {
+  icon: IconName;
+  color: string;
+  caption: string;
+  /** Clockwise, in degrees. */
+  iconRotation?: number;
+  selected?: boolean;
+  dimmed?: boolean;
+}
+
+/** What a marker looks like: a coloured disc above a caption. */
+export function MapPin({ icon, color, caption, iconRotation = 0, selected, dimmed }: MapPinProps): ReactNode {
+  return (
+    <View collapsable={false} style={styles.pin}>
+      <View style={[styles.disc, { backgroundColor: color }, selected && styles.selected, dimmed && styles.dimmed]}>
+        <View style={{ transform: [{ rotate: `${iconRotation}deg` }] }}>
+          <Icon name={icon} size={16} color={colors.textOnAccent} />
+        </View>
+      </View>
+      {caption ? (
+        <View style={styles.caption}>
+          <AppText
+            variant="smallStrong"
+            color={dimmed ? colors.secondaryText : colors.text}
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {caption}
+          </AppText>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { ...PIN_SIZE, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+  },
+  selected: { borderColor: colors.text },
+  dimmed: { opacity: 0.55 },
+  caption: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.background, 0.9),
+  },
+});
