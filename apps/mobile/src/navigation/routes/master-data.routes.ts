@@ -7,6 +7,7 @@ export type MasterDataRoutes = {
   CustomerEditor: { customerId?: string } | undefined;
   SiteEditor: { customerId: string; siteId?: string };
   MixDesigns: undefined;
+  TestStandards: undefined;
 };
 
 export const masterDataScreens: Partial<ScreenComponents<MasterDataRoutes>> = {};
