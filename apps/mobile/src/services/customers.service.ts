@@ -1,7 +1,11 @@
-import type { Page, SearchQuery } from '@pourpace/shared/schemas/common';
-import type { Customer } from '@pourpace/shared/schemas/customers';
+import type { Page } from '@pourpace/shared/schemas/common';
+import type { Customer, CustomerQuery } from '@pourpace/shared/schemas/customers';
 import type { ApiClient } from './api-client';
 
-export function fetchCustomers(api: ApiClient, query: Partial<SearchQuery>): Promise<Page<Customer>> {
+export function fetchCustomers(api: ApiClient, query: Partial<CustomerQuery>): Promise<Page<Customer>> {
   return api.get('/customers', query);
+}
+
+export function fetchCustomer(api: ApiClient, customerId: string): Promise<Customer> {
+  return api.get(`/customers/${customerId}`);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, nameSchema } from './common.ts';
+import { createTextSchema, nameSchema, searchQuerySchema } from './common.ts';
 
 export const customerInputSchema = z.object({
   name: nameSchema,
@@ -13,6 +13,9 @@ export const customerInputSchema = z.object({
 });
 export type CustomerInput = z.output<typeof customerInputSchema>;
 export const customerChangesSchema = customerInputSchema.partial();
+
+export const customerQuerySchema = searchQuerySchema.extend({ active: z.stringbool().optional() });
+export type CustomerQuery = z.output<typeof customerQuerySchema>;
 
 export interface Customer extends Required<CustomerInput> {
   id: string;

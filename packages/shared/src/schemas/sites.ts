@@ -24,7 +24,10 @@ export const siteInputSchema = z.object({
 export type SiteInput = z.output<typeof siteInputSchema>;
 export const siteChangesSchema = siteInputSchema.omit({ customer_id: true }).partial();
 
-export const siteQuerySchema = searchQuerySchema.extend({ customer_id: idSchema.optional() });
+export const siteQuerySchema = searchQuerySchema.extend({
+  customer_id: idSchema.optional(),
+  active: z.stringbool().optional(),
+});
 export type SiteQuery = z.output<typeof siteQuerySchema>;
 
 export interface Site extends Required<SiteInput> {

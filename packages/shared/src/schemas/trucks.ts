@@ -13,6 +13,14 @@ export const truckInputSchema = z.object({
 export type TruckInput = z.output<typeof truckInputSchema>;
 export const truckChangesSchema = truckInputSchema.partial();
 
+export const unfinishedLoadQuerySchema = z
+  .object({ truck_id: idSchema.optional(), driver_id: idSchema.optional() })
+  .refine((query) => Boolean(query.truck_id) !== Boolean(query.driver_id), {
+    path: ['truck_id'],
+    message: 'Expected exactly one of truck_id and driver_id',
+  });
+export type UnfinishedLoadQuery = z.output<typeof unfinishedLoadQuerySchema>;
+
 export interface Truck extends Required<TruckInput> {
   id: string;
 }

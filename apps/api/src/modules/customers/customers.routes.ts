@@ -1,5 +1,5 @@
-import { idParamsSchema, searchQuerySchema } from '@pourpace/shared/schemas/common';
-import { customerChangesSchema, customerInputSchema } from '@pourpace/shared/schemas/customers';
+import { idParamsSchema } from '@pourpace/shared/schemas/common';
+import { customerChangesSchema, customerInputSchema, customerQuerySchema } from '@pourpace/shared/schemas/customers';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -9,7 +9,7 @@ export function createCustomersRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get('/customers', requirePermission('customers:read'), async (request, response) => {
-    const query = searchQuerySchema.parse(request.query);
+    const query = customerQuerySchema.parse(request.query);
     response.json(await listCustomers(context, getCurrentUser(request), query));
   });
 

@@ -1,5 +1,5 @@
-import type { Page, SearchQuery } from '@pourpace/shared/schemas/common';
-import type { Customer, CustomerInput } from '@pourpace/shared/schemas/customers';
+import type { Page } from '@pourpace/shared/schemas/common';
+import type { Customer, CustomerInput, CustomerQuery } from '@pourpace/shared/schemas/customers';
 import type { ServerContext } from '../../context.ts';
 import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
 import { matchSearch } from '../../db/search.ts';
@@ -11,9 +11,10 @@ const SEARCH_COLUMNS = ['name', 'tax_id', 'email'] as const;
 export function listCustomers(
   { db }: ServerContext,
   { company_id }: CurrentUser,
-  { search, ...page }: SearchQuery,
+  { active, search, ...page }: CustomerQuery,
 ): Promise<Page<Customer>> {
   let query = db.selectFrom('customers').selectAll().where('company_id', '=', company_id);
+  if (active !== undefined) query = query.where('active', '=', active);
   if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
   return fetchPage(query, page, NAME_ORDER);
 }

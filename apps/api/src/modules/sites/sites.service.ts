@@ -11,10 +11,11 @@ const SEARCH_COLUMNS = ['name', 'address'] as const;
 export function listSites(
   { db }: ServerContext,
   { company_id }: CurrentUser,
-  { customer_id, search, ...page }: SiteQuery,
+  { customer_id, active, search, ...page }: SiteQuery,
 ): Promise<Page<Site>> {
   let query = db.selectFrom('sites').selectAll().where('company_id', '=', company_id);
   if (customer_id) query = query.where('customer_id', '=', customer_id);
+  if (active !== undefined) query = query.where('active', '=', active);
   if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
   return fetchPage(query, page, NAME_ORDER);
 }

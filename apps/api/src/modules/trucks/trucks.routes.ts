@@ -1,10 +1,11 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { truckChangesSchema, truckInputSchema } from '@pourpace/shared/schemas/trucks';
+import { truckChangesSchema, truckInputSchema, unfinishedLoadQuerySchema } from '@pourpace/shared/schemas/trucks';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
 import { createSinglePage } from '../../http/pagination.ts';
 import { createTruck, deleteTruck, getTruck, listTrucks, updateTruck } from './trucks.service.ts';
+import { listUnfinishedLoads } from './unfinished-loads.service.ts';
 
 export function createTrucksRouter(context: ServerContext): Router {
   const router = Router();
@@ -33,6 +34,11 @@ export function createTrucksRouter(context: ServerContext): Router {
     const { id } = idParamsSchema.parse(request.params);
     await deleteTruck(context, getCurrentUser(request), id);
     response.status(204).end();
+  });
+
+  router.get('/unfinished-loads', requirePermission('settings:read'), async (request, response) => {
+    const query = unfinishedLoadQuerySchema.parse(request.query);
+    response.json(createSinglePage(await listUnfinishedLoads(context, getCurrentUser(request), query)));
   });
 
   return router;
