@@ -21,13 +21,20 @@ export interface Conflict<Window = Booking> {
 
 type Period = Pick<LoadWindow, 'scheduled_at' | 'window_ends_at'>;
 
+/** A window whose truck or driver may not have been chosen yet. */
+interface ProposedWindow extends Period {
+  load_id: string;
+  truck_id: string | null;
+  driver_id: string | null;
+}
+
 export function doWindowsOverlap(first: Period, second: Period): boolean {
   return first.scheduled_at < second.window_ends_at && second.scheduled_at < first.window_ends_at;
 }
 
 /** The booking of another load that overlaps `window` on the same truck or, failing that, the same driver. */
 export function findConflict<Window extends LoadWindow>(
-  window: LoadWindow,
+  window: ProposedWindow,
   bookings: Window[],
 ): Conflict<Window> | null {
   const overlapping = bookings.filter(

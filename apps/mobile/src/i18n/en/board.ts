@@ -1,1 +1,21 @@
-export const board = {} as const;
+export const board = {
+  loadReference: 'Order {{number}} · load {{seq}}',
+  assignment: {
+    truck: 'Truck',
+    driver: 'Driver',
+    arrival: 'Arrival on site',
+    arrivalHint: 'Loading at {{loadingTime}} · truck booked until {{endTime}}',
+    assign: 'Assign',
+    unassign: 'Unassign',
+    assigned: 'Assigned to {{plate}}',
+    unassigned: 'Load unassigned',
+    free: 'Free',
+    booked: 'On order {{number}} until {{time}}',
+    tooSmall: 'Too small for this load',
+    noDefaultDriver: 'No default driver',
+    conflict: '{{name}} is on order {{number}} until {{time}}',
+    capacityExceeded: '{{plate}} carries only {{capacity}}',
+    noTrucks: 'An administrator adds trucks under Setup.',
+    noDrivers: 'An administrator invites drivers under Setup.',
+  },
+} as const;
