@@ -46,6 +46,8 @@ export interface Load extends LoadStepTimes {
   status_id: string | null;
   status_name: string | null;
   status_color: string | null;
+  /** The load is active, and its driver's phone has reported that it cannot share its location. */
+  location_off: boolean;
   rejection_reason: string | null;
   /** Internal; omitted for a customer. */
   notes?: string;

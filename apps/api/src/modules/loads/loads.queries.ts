@@ -53,7 +53,11 @@ export async function listLoads(db: Database, user: CurrentUser, filter: LoadFil
   const loads = rows.map(({ plant_lat, plant_lng, site_lat, site_lng, ...load }) => {
     const plant = { lat: plant_lat, lng: plant_lng };
     const site = { lat: site_lat, lng: site_lng };
-    return { ...load, loading_due_at: getLoadingDueTime(load.scheduled_at, plant, site) };
+    return {
+      ...load,
+      loading_due_at: getLoadingDueTime(load.scheduled_at, plant, site),
+      location_off: load.location_off && load.state === 'active',
+    };
   });
   return user.role === 'customer' ? loads.map(redactForCustomer) : loads;
 }
