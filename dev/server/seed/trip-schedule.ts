@@ -5,17 +5,19 @@ import type { StatusKind, TripStatus } from '@pourpace/shared/schemas/trip-statu
 import type { Trip } from '@pourpace/shared/schemas/trips';
 import { getBody, type ApiClient } from '../../../apps/api/test/support/api-client.ts';
 
-/** When a punctual driver reaches `status`. A custom status follows the trip's latest step. */
+/** When a punctual driver reaches `status`, but never before the trip's latest step. */
 function getPlannedStepTime(trip: Trip, status: TripStatus): string {
+  const latestStepTime = trip.events.findLast((event) => event.state === 'accepted')?.at;
   const timesByKind: Record<StatusKind, string> = {
     plant_arrival: addMinutes(trip.loading_due_at, -6),
     loading: trip.loading_due_at,
     departure: addMinutes(trip.loading_due_at, 10),
     site_arrival: trip.scheduled_at,
     pour_start: addMinutes(trip.scheduled_at, 7),
-    custom: addMinutes(trip.events.at(-1)?.at ?? trip.loading_due_at, status.is_terminal ? 18 : 2),
+    custom: addMinutes(latestStepTime ?? trip.loading_due_at, status.is_terminal ? 18 : 2),
   };
-  return timesByKind[status.kind];
+  const plannedTime = timesByKind[status.kind];
+  return latestStepTime && latestStepTime > plannedTime ? latestStepTime : plannedTime;
 }
 
 /** Posts each remaining step that is planned at or before `until`, from inside its geofence. */
