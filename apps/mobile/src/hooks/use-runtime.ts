@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
 import type { DeviceServices } from '../device/device-services';
 import type { AppRuntime } from '../session/app-runtime';
 
@@ -12,4 +13,9 @@ export function useRuntime(): AppRuntime {
 
 export function useDevice(): DeviceServices {
   return useRuntime().device;
+}
+
+/** Whether the latest request failed to reach the API. */
+export function useIsOffline(): boolean {
+  return useStore(useRuntime().connectionStore, (state) => !state.isReachable);
 }

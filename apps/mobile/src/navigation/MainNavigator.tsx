@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { Screen } from '../components/ui/Screen';
+import { useUnreadCounts } from '../hooks/use-notifications';
 import { useProfile } from '../hooks/use-session';
-import { useUnreadMessageCount } from '../hooks/use-unread-message-count';
 import { colors, fonts, spacing, typography } from '../theme/theme';
 import { DrawerMenu } from './DrawerMenu';
 import { getMenuIcon, MENUS_BY_ROLE } from './menus';
@@ -28,7 +28,7 @@ function RoleTabs(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { role } = useProfile();
-  const unreadMessageCount = useUnreadMessageCount();
+  const unreadMessageCount = useUnreadCounts().message_count;
   return (
     <Tabs.Navigator
       screenOptions={{

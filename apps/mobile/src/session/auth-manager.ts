@@ -67,6 +67,7 @@ export function createAuthManager({ apiUrl, publicApi, device, queryClient }: Au
       credentials.clearCredentials(),
       openUserStorage(session.userId, 'cache').removeAllValues(),
       device.files.deleteSharedFiles(),
+      device.notifications.dismissNotifications(),
     ]);
   }
 

@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, timestampSchema } from './common.ts';
+
 export type NotificationType =
   | 'load_assigned'
   | 'load_changed'
@@ -30,3 +33,19 @@ export interface Notification extends NotificationContent {
   created_at: string;
   read_at: string | null;
 }
+
+export interface UnreadCounts {
+  notification_count: number;
+  /** The unread notifications that announce a message. */
+  message_count: number;
+}
+
+/** Selects the caller's notifications up to and including `until`, optionally only one thread's or only one by `id`. */
+export const readMarkerSchema = z.object({
+  until: timestampSchema,
+  thread_id: idSchema.optional(),
+  id: idSchema.optional(),
+});
+export type ReadMarker = z.output<typeof readMarkerSchema>;
+
+export const pushTokenInputSchema = z.object({ push_token: createTextSchema(2000).min(1).nullable() });

@@ -12,3 +12,4 @@ create table notifications (
   foreign key (company_id, user_id) references users (company_id, id) on delete cascade
 );
 create index on notifications (user_id, created_at, id);
+create index on notifications (user_id, subject_id) where read_at is null;

@@ -7,6 +7,23 @@ interface NotificationsTable extends CompanyTable, NotificationContent {
   read_at: string | null;
 }
 
+interface MessagesTable extends CompanyTable {
+  order_id: string;
+  sender_id: string;
+  body: string;
+  written_at: string;
+  sent_at: string;
+}
+
+interface ThreadsTable {
+  company_id: string;
+  order_id: string;
+  last_message_id: string;
+  last_sent_at: string;
+}
+
 export interface MessagingTables {
+  messages: MessagesTable;
+  threads: ThreadsTable;
   notifications: NotificationsTable;
 }

@@ -1,9 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useQueueState } from '../../hooks/use-queue';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useIsOffline } from '../../hooks/use-runtime';
 import { colors, spacing } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
@@ -30,7 +29,7 @@ export function SyncNotices(): ReactNode {
   const navigation = useNavigation();
   const route = useRoute();
   const { pendingItems, refusedItems } = useQueueState();
-  const isOffline = useStore(useRuntime().connectionStore, (state) => !state.isReachable);
+  const isOffline = useIsOffline();
   const isPending = useSustainedCondition(pendingItems.length > 0, PENDING_NOTICE_DELAY_MS);
   const [firstRefusedItem, ...otherRefusedItems] = refusedItems;
   if (route.name === 'PendingSync' || !(isPending || isOffline || firstRefusedItem)) return null;

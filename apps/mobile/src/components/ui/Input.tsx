@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../../theme/theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,10 +10,11 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   trailing?: ReactNode;
   invalid?: boolean;
+  textStyle?: TextStyle;
 }
 
 /** A text box without a label or form state. Forms use `TextField` and its siblings. */
-export function Input({ icon, unit, trailing, invalid, onFocus, onBlur, ...props }: InputProps): ReactNode {
+export function Input({ icon, unit, trailing, invalid, textStyle, onFocus, onBlur, ...props }: InputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[inputStyles.box, isFocused && inputStyles.focused, invalid && inputStyles.invalid]}>
@@ -31,7 +32,12 @@ export function Input({ icon, unit, trailing, invalid, onFocus, onBlur, ...props
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[inputStyles.text, props.multiline && inputStyles.multiline, props.readOnly && inputStyles.readOnly]}
+        style={[
+          inputStyles.text,
+          props.multiline && inputStyles.multiline,
+          props.readOnly && inputStyles.readOnly,
+          textStyle,
+        ]}
         {...props}
       />
       {unit ? (

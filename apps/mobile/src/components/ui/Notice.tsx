@@ -30,7 +30,7 @@ export function Notice({ tone, title, message, icon = TONE_ICONS[tone], trailing
     <>
       <Icon name={icon} color={color} />
       <Column fill>
-        <AppText variant="bodyStrong" color={color}>
+        <AppText variant="bodyStrong" color={color} numberOfLines={onPress ? 2 : undefined}>
           {title}
         </AppText>
         {message ? <AppText variant="caption">{message}</AppText> : null}

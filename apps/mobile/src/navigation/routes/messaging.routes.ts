@@ -1,3 +1,6 @@
+import { InboxScreen } from '../../screens/common/InboxScreen';
+import { NotificationsScreen } from '../../screens/common/NotificationsScreen';
+import { ThreadScreen } from '../../screens/common/ThreadScreen';
 import type { ScreenComponents } from '../routes';
 
 export type MessagingRoutes = {
@@ -6,4 +9,8 @@ export type MessagingRoutes = {
   Notifications: undefined;
 };
 
-export const messagingScreens: Partial<ScreenComponents<MessagingRoutes>> = {};
+export const messagingScreens: ScreenComponents<MessagingRoutes> = {
+  Messages: InboxScreen,
+  Thread: ThreadScreen,
+  Notifications: NotificationsScreen,
+};

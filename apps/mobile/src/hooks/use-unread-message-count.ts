@@ -1,4 +1,0 @@
-// TODO
-export function useUnreadMessageCount(): number {
-  return 0;
-}
