@@ -45,6 +45,44 @@ it('marks an arrival with 2,000 m accuracy as unverified', async () => {
   expect(response.body).toMatchObject({ state: 'accepted', unverified: true });
 });
 
+it('marks an arrival without a position as unverified', async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture);
+
+  const response = await postStep(fixture, load, 'Arrival at plant', { lat: null, lng: null });
+
+  expect(response.body).toMatchObject({ state: 'accepted', unverified: true });
+});
+
+it('accepts a first step while the order is on hold', async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture);
+  await server.context.db.updateTable('orders').set({ on_hold: true }).where('id', '=', load.order_id).execute();
+
+  const response = await postStep(fixture, load, 'Arrival at plant');
+
+  expect(response.body.state).toBe('accepted');
+});
+
+it("logs a dispatcher's step with its user and reason", async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture);
+  const values = { lat: null, lng: null, reason: 'Phone battery is empty' };
+
+  const response = await postStep({ ...fixture, driver: fixture.dispatcher }, load, 'Arrival at plant', values);
+
+  expect(response.body).toMatchObject({ state: 'accepted', by_name: 'Dana Dispatch', reason: values.reason });
+});
+
+it("does not store a dispatcher's refused step", async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture);
+
+  await postStep({ ...fixture, driver: fixture.dispatcher }, load, 'Departure').expect(409);
+
+  expect((await fetchTrip(fixture, load)).events).toEqual([]);
+});
+
 it('stores an event once when its id arrives concurrently', async () => {
   const fixture = await createCompanyFixture(server);
   const load = await createAssignedLoad(fixture);

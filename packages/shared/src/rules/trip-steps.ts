@@ -1,6 +1,6 @@
 import type { LoadStepTimes } from '../schemas/loads.ts';
 import type { StatusKind, TripStatus } from '../schemas/trip-statuses.ts';
-import type { StatusEvent } from '../schemas/trips.ts';
+import type { StatusEvent, Trip } from '../schemas/trips.ts';
 import { addMinutes } from './time.ts';
 
 const UNDO_WINDOW_MINUTES = 2;
@@ -22,6 +22,19 @@ export function getEffectiveTime({ at, received_at }: { at: string; received_at:
 
 function findEarliestTime(events: StatusEvent[]): string | null {
   return events.map(getEffectiveTime).sort()[0] ?? null;
+}
+
+export interface ReachedStep {
+  status: TripStatus;
+  at: string;
+}
+
+/** One step for each status that has an accepted event, in workflow order. */
+export function listAcceptedSteps({ workflow, events }: Trip): ReachedStep[] {
+  return workflow.items.flatMap((status) => {
+    const at = findEarliestTime(events.filter((event) => event.state === 'accepted' && event.status_id === status.id));
+    return at ? [{ status, at }] : [];
+  });
 }
 
 export function deriveStepTimes(acceptedEvents: StatusEvent[]): LoadStepTimes {

@@ -4,6 +4,7 @@ import type { Load } from './loads.ts';
 import type { MixDesign } from './mix-designs.ts';
 import type { Plant } from './plants.ts';
 import type { Site } from './sites.ts';
+import type { FormerDriverTicket, TicketEntries } from './tickets.ts';
 import type { StatusKind, Workflow } from './trip-statuses.ts';
 
 export const statusEventInputSchema = z.object({
@@ -92,6 +93,10 @@ export interface Trip extends Load {
   workflow: Workflow;
   /** In the order that the server received them. */
   events: StatusEvent[];
+  /** Null until the load's driver completes the ticket. */
+  ticket: TicketEntries | null;
+  /** Empty for a driver. */
+  former_driver_tickets: FormerDriverTicket[];
 }
 
 /** Part of the response to every write on a trip, so that the phone needs no second request. */

@@ -1,9 +1,8 @@
+import { isTripInProgress } from '@pourpace/shared/rules/event-review';
 import { isLoadFinished } from '@pourpace/shared/rules/order-state';
 import { getEffectiveTime } from '@pourpace/shared/rules/trip-steps';
 import type { RejectionInput, TripUpdate } from '@pourpace/shared/schemas/trips';
 import type { ServerContext } from '../../context.ts';
-import type { Database } from '../../db/database.ts';
-import type { LoadRow } from '../../db/tables/orders.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, createInvalidStateError } from '../../http/api-error.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
@@ -12,13 +11,6 @@ import { appendNote, storeNote } from './load-notes.service.ts';
 import { listStatusEvents } from './status-events.queries.ts';
 import { isFormerDriver, lockLoadForWrite } from './trip-access.ts';
 import { findTrip } from './trips.queries.ts';
-
-/** A trip whose first step awaits review is in progress, although its load is still `assigned`. */
-async function isTripInProgress(db: Database, load: LoadRow): Promise<boolean> {
-  if (load.state !== 'assigned') return load.state === 'active';
-  const events = await listStatusEvents(db, load.company_id, [load.id]);
-  return events.some((event) => event.awaiting_review && event.by === load.driver_id);
-}
 
 /** Repeating the request changes nothing. A driver's rejection that cannot apply is kept as a note, then refused. */
 export async function rejectLoad(
@@ -31,7 +23,8 @@ export async function rejectLoad(
     const { db, now } = transaction;
     const { order, load } = await lockLoadForWrite(db, user, loadId);
     const noteText = `Rejected: ${reason}`;
-    if (!isFormerDriver(user, load) && (await isTripInProgress(db, load))) {
+    const events = await listStatusEvents(db, user.company_id, [load.id]);
+    if (!isFormerDriver(user, load) && isTripInProgress({ ...load, events })) {
       const finished_at = getEffectiveTime({ at: at ?? now, received_at: now });
       const notes = appendNote(load, user, noteText);
       await changeLoads(transaction, user, order, [

@@ -1,3 +1,4 @@
+import { getOverrideEffect } from '@pourpace/shared/rules/event-review';
 import type { StatusEvent, TripUpdate } from '@pourpace/shared/schemas/trips';
 import type { ServerContext } from '../../context.ts';
 import { allocateNumber } from '../../db/number-sequences.ts';
@@ -6,6 +7,7 @@ import { runTransaction, type Transaction } from '../../db/transaction.ts';
 import { createInvalidStateError } from '../../http/api-error.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { addLoads } from '../loads/load-changes.ts';
+import { moveTicket } from '../tickets/tickets.queries.ts';
 import { getEventWithTrip, listWaitingEventsFrom, lockEvent, type LockedEvent } from './event-access.ts';
 import { updateStatusEvents } from './status-events.queries.ts';
 import { notifyDriver } from './trip-notifications.ts';
@@ -17,12 +19,14 @@ interface OverrideTarget {
   assignment: Partial<LoadRow>;
 }
 
-/** The leading events that advance one status at a time. An event after a gap needs its own override. */
+/** The events that advance one status at a time from the first. An event after a gap needs its own override. */
 function takeConsecutiveEvents(events: StatusEvent[]): StatusEvent[] {
-  const gapIndex = events.findIndex(
-    (event, index) => event.status_position > (events[index - 1] ?? event).status_position + 1,
-  );
-  return gapIndex === -1 ? events : events.slice(0, gapIndex);
+  const consecutiveEvents: StatusEvent[] = [];
+  for (const event of events) {
+    const previous = consecutiveEvents.at(-1);
+    if (!previous || event.status_position === previous.status_position + 1) consecutiveEvents.push(event);
+  }
+  return consecutiveEvents;
 }
 
 function assertCanOverride({ event, events }: LockedEvent): void {
@@ -34,37 +38,51 @@ function assertCanOverride({ event, events }: LockedEvent): void {
   if (earlierEvent) throw createInvalidStateError('earlier_event_waiting', `Override event ${earlierEvent.id} first`);
 }
 
-async function resolveTarget(
+/** Adds a load to the order, and moves the events, the ticket and the later writes of the event's driver to it. */
+async function moveTripToExtraLoad(
   transaction: Transaction,
   user: CurrentUser,
-  { order, load, event }: LockedEvent,
-): Promise<OverrideTarget> {
-  const { db, now } = transaction;
-  const { company_id } = user;
-  const driver_id = event.by;
-  if (load.driver_id === driver_id)
-    return { load, assignment: load.state === 'cancelled' ? { state: 'assigned' } : {} };
-
-  const formerAssignment = { company_id, load_id: load.id, driver_id };
-  const { truck_id } = await db
-    .selectFrom('load_assignments')
-    .select('truck_id')
-    .where((eb) => eb.and(formerAssignment))
-    .executeTakeFirstOrThrow();
-  const assignment: Partial<LoadRow> = { state: 'assigned', truck_id, driver_id };
-  const isStartedByOtherDriver = load.started_at !== null || load.state === 'rejected';
-  if (!isStartedByOtherDriver) return { load, assignment };
-
+  { order, load, event, events }: LockedEvent,
+): Promise<LoadRow> {
+  const { db } = transaction;
   const [extraLoad] = await addLoads(transaction, user, order, [load]);
   if (!extraLoad) throw new Error(`addLoads returned no load for order ${order.id}`);
-  await db
-    .insertInto('load_assignments')
-    .values({ company_id, load_id: extraLoad.id, driver_id, truck_id, assigned_at: now })
-    .execute();
+  const driverEvents = events.filter((other) => other.by === event.by);
+  await updateStatusEvents(db, user.company_id, driverEvents, { load_id: extraLoad.id });
+  await moveTicket(db, load, event.by, extraLoad.id);
   await db
     .updateTable('load_assignments')
     .set({ extra_load_id: extraLoad.id })
-    .where((eb) => eb.and(formerAssignment))
+    .where((eb) => eb.and({ company_id: user.company_id, load_id: load.id, driver_id: event.by }))
+    .execute();
+  return extraLoad;
+}
+
+async function resolveTarget(
+  transaction: Transaction,
+  user: CurrentUser,
+  lockedEvent: LockedEvent,
+): Promise<OverrideTarget> {
+  const { db, now } = transaction;
+  const { company_id } = user;
+  const { load, event, events } = lockedEvent;
+  const effect = getOverrideEffect({ ...load, events }, event);
+  if (effect === 'accept_steps') return { load, assignment: {} };
+  if (effect === 'restore_load') return { load, assignment: { state: 'assigned' } };
+
+  const driver_id = event.by;
+  const { truck_id } = await db
+    .selectFrom('load_assignments')
+    .select('truck_id')
+    .where((eb) => eb.and({ company_id, load_id: load.id, driver_id }))
+    .executeTakeFirstOrThrow();
+  const assignment: Partial<LoadRow> = { state: 'assigned', truck_id, driver_id };
+  if (effect === 'return_load') return { load, assignment };
+
+  const extraLoad = await moveTripToExtraLoad(transaction, user, lockedEvent);
+  await db
+    .insertInto('load_assignments')
+    .values({ company_id, load_id: extraLoad.id, driver_id, truck_id, assigned_at: now })
     .execute();
   const ticket_no = await allocateNumber(transaction, user, 'ticket');
   return { load: extraLoad, assignment: { ...assignment, ticket_no, plant_id: load.plant_id } };

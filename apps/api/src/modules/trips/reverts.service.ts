@@ -1,3 +1,4 @@
+import { isAwaitingReviewFor } from '@pourpace/shared/rules/event-review';
 import { canUndoStep } from '@pourpace/shared/rules/trip-steps';
 import type { StatusEvent, TripUpdate } from '@pourpace/shared/schemas/trips';
 import type { ServerContext } from '../../context.ts';
@@ -76,9 +77,9 @@ export function revertStatusEvent(
         body,
       });
     } else if (event.state === 'accepted' && load.driver_id) {
-      const steps = events.filter(
-        (other) => other.state === 'accepted' && other.status_position >= event.status_position,
-      );
+      const steps = events
+        .filter((other) => other.state === 'accepted' || isAwaitingReviewFor(load, other))
+        .filter((other) => other.status_position >= event.status_position);
       await markReverted(transaction, user, lockedEvent, steps, reason);
       await notifyDriver(transaction, load, load.driver_id, {
         type: 'load_changed',

@@ -11,7 +11,7 @@ import type { LockedLoad } from '../loads/loads.queries.ts';
 import { publishOrderUpdate } from '../orders/order-events.ts';
 import { getWorkflow } from '../trip-statuses/trip-statuses.queries.ts';
 import { createRefusalError, findRefusalReason, needsReview } from './event-refusals.ts';
-import { listStatusEvents, updateStatusEvents } from './status-events.queries.ts';
+import { listStatusEvents } from './status-events.queries.ts';
 import { lockLoadForWrite } from './trip-access.ts';
 import { notifyOverrideRequested } from './trip-notifications.ts';
 import { recomputeLoad } from './trip-progress.ts';
@@ -84,16 +84,11 @@ async function storeEvent(
     })
     .execute();
 
-  const waitingEvents = events.filter((event) => event.awaiting_review && event.by === driverId);
-  if (refusalReason) {
-    if (awaitingReview && waitingEvents.length === 0)
-      await notifyOverrideRequested(transaction, user, load, status.name);
-    publishOrderUpdate(transaction, order, [user.id]);
-  } else {
-    const supersededEvents = waitingEvents.filter((event) => event.status_id === status.id);
-    await updateStatusEvents(db, user.company_id, supersededEvents, { awaiting_review: false });
-    await recomputeLoad(transaction, user, lockedLoad);
-  }
+  if (!refusalReason) return recomputeLoad(transaction, user, lockedLoad);
+
+  const hasOpenRequest = events.some((event) => event.awaiting_review && event.by === user.id);
+  if (awaitingReview && !hasOpenRequest) await notifyOverrideRequested(transaction, user, load, status.name);
+  publishOrderUpdate(transaction, order, [user.id]);
 }
 
 /** Stores the event once per id. A driver's refused event is committed, then reported with its 4xx error. */

@@ -1,3 +1,4 @@
+import { isAwaitingReviewFor } from '@pourpace/shared/rules/event-review';
 import { deriveStepTimes } from '@pourpace/shared/rules/trip-steps';
 import type { LoadState } from '@pourpace/shared/schemas/loads';
 import type { StatusEvent } from '@pourpace/shared/schemas/trips';
@@ -8,7 +9,8 @@ import type { CurrentUser } from '../auth/accounts.ts';
 import { changeLoads, UNASSIGNED_LOAD } from '../loads/load-changes.ts';
 import { findStoredConflict, lockTrucksAndDrivers } from '../loads/load-conflicts.ts';
 import type { LockedLoad } from '../loads/loads.queries.ts';
-import { listStatusEvents } from './status-events.queries.ts';
+import { reconcileTickets } from '../tickets/tickets.queries.ts';
+import { listStatusEvents, updateStatusEvents } from './status-events.queries.ts';
 
 function findFurthestEvent(events: StatusEvent[]): StatusEvent | undefined {
   return (
@@ -27,6 +29,15 @@ async function isWindowTaken(db: Database, load: LoadRow): Promise<boolean> {
   if (!truck_id || !driver_id) return false;
   await lockTrucksAndDrivers(db, company_id, [{ truck_id, driver_id }]);
   return (await findStoredConflict(db, company_id, { ...load, load_id: load.id, truck_id, driver_id })) !== null;
+}
+
+/** The driver's refused attempt at a step needs no review once the load has an accepted event for that step. */
+function closeSupersededReviews(db: Database, load: LoadRow, events: StatusEvent[]): Promise<void> {
+  const reachedStatusIds = events.filter((event) => event.state === 'accepted').map((event) => event.status_id);
+  const supersededEvents = events.filter(
+    (event) => isAwaitingReviewFor(load, event) && reachedStatusIds.includes(event.status_id),
+  );
+  return updateStatusEvents(db, load.company_id, supersededEvents, { awaiting_review: false });
 }
 
 /** Applies `assignment` to the load, then recomputes its state, status and step times from its accepted events. */
@@ -53,4 +64,9 @@ export async function recomputeLoad(
     ...(returnsToTakenWindow && UNASSIGNED_LOAD),
   };
   await changeLoads(transaction, user, order, [{ load, changes }]);
+
+  const changedLoad = { ...load, ...changes };
+  await closeSupersededReviews(transaction.db, changedLoad, events);
+  // A load can change its driver only before it starts.
+  if (load.started_at === null) await reconcileTickets(transaction.db, changedLoad);
 }

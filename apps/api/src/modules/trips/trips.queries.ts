@@ -9,6 +9,7 @@ import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { listLoads, type LoadFilter } from '../loads/loads.queries.ts';
+import { listTickets, type StoredTicket } from '../tickets/tickets.queries.ts';
 import { getWorkflow } from '../trip-statuses/trip-statuses.queries.ts';
 import { listStatusEvents } from './status-events.queries.ts';
 
@@ -54,12 +55,31 @@ function isEventVisibleTo(user: CurrentUser, event: StatusEvent): boolean {
   return user.role !== 'driver' || event.by === user.id || event.state === 'accepted';
 }
 
+function selectTickets(
+  user: CurrentUser,
+  load: Load,
+  allTickets: StoredTicket[],
+): Pick<Trip, 'ticket' | 'former_driver_tickets'> {
+  const tickets = allTickets.filter(({ load_id }) => load_id === load.id);
+  const currentTicket = tickets.find((ticket) => ticket.driver_id === ticket.load_driver_id);
+  const formerTickets = user.role === 'driver' ? [] : tickets.filter((ticket) => ticket !== currentTicket);
+  return {
+    ticket: currentTicket?.entries ?? null,
+    former_driver_tickets: formerTickets.map(({ driver_id, driver_name, entries }) => ({
+      ...entries,
+      driver_id,
+      driver_name,
+    })),
+  };
+}
+
 async function listTrips(db: Database, user: CurrentUser, filter: LoadFilter): Promise<Trip[]> {
   const loads = await listLoads(db, user, filter);
   if (loads.length === 0) return [];
   const loadIds = loads.map((load) => load.id);
   const allRecords = await listTripRecords(db, user.company_id, loadIds);
   const allEvents = await listStatusEvents(db, user.company_id, loadIds);
+  const allTickets = await listTickets(db, user.company_id, loadIds);
   const workflowsByVersion = new Map<number | null, Workflow>();
 
   const trips: Trip[] = [];
@@ -70,7 +90,7 @@ async function listTrips(db: Database, user: CurrentUser, filter: LoadFilter): P
     const version = findTripVersion(load, events, load.driver_id);
     const workflow = workflowsByVersion.get(version) ?? (await getWorkflow(db, user.company_id, version));
     workflowsByVersion.set(version, workflow);
-    trips.push({ ...load, ...records, workflow, events });
+    trips.push({ ...load, ...records, ...selectTickets(user, load, allTickets), workflow, events });
   }
   return trips;
 }

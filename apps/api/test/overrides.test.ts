@@ -1,0 +1,304 @@
+import { describe, expect, it } from 'vitest';
+import { createCompanyFixture, createUser } from './support/company-fixture.ts';
+import { startServerForFile } from './support/file-server.ts';
+import { advanceLoad, createAssignedLoad, createLoadAtStatus, fetchTrip, postStep } from './support/order-builders.ts';
+import { connectSocket } from './support/sockets.ts';
+import {
+  postCancellation,
+  postOverride,
+  postStepOutsideGeofence,
+  reassignLoad,
+  syncOfflineSteps,
+} from './support/trip-builders.ts';
+
+const server = await startServerForFile();
+
+async function createRefusedArrival() {
+  const fixture = await createCompanyFixture(server);
+  const load = await createLoadAtStatus(fixture, 'Departure');
+  return { fixture, load, event: await postStepOutsideGeofence(fixture, load, 'On site') };
+}
+
+/** `fixture` has the load's former driver, and `otherFixture` its current one. */
+async function createReassignedLoad() {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture);
+  return { fixture, load, otherFixture: await reassignLoad(fixture, load) };
+}
+
+function listWaitingStatusNames(trip) {
+  return trip.events.filter((event) => event.awaiting_review).map((event) => event.status_name);
+}
+
+describe('a refused step', () => {
+  it('is stored with its position', async () => {
+    const { fixture, event } = await createRefusedArrival();
+
+    expect(event).toMatchObject({ state: 'refused', awaiting_review: true, distance_m: 3006, lng: fixture.site.lng });
+  });
+
+  it('notifies the dispatcher once, however many steps follow it', async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createLoadAtStatus(fixture, 'Departure');
+    const dispatcherSocket = await connectSocket(fixture.dispatcher);
+
+    await postStepOutsideGeofence(fixture, load, 'On site');
+    await syncOfflineSteps(fixture, load, ['Pouring', 'Delivered']);
+
+    const socketEvents = await dispatcherSocket.flushEvents(server);
+    expect(socketEvents.filter(({ payload }) => payload.type === 'override_requested')).toHaveLength(1);
+  });
+
+  it("does not block the driver's next load", async () => {
+    const { fixture, load } = await createRefusedArrival();
+    const nextLoad = await createAssignedLoad(fixture, { requested_at: load.window_ends_at });
+
+    const response = await postStep(fixture, nextLoad, 'Arrival at plant');
+
+    expect(response.body.state).toBe('accepted');
+  });
+
+  it('no longer awaits review once the driver repeats it inside the geofence', async () => {
+    const { fixture, load } = await createRefusedArrival();
+
+    const response = await postStep(fixture, load, 'On site');
+
+    expect(listWaitingStatusNames(response.body.trip)).toEqual([]);
+  });
+});
+
+describe('an override', () => {
+  it('accepts the refused step and the three behind it with their original times', async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createAssignedLoad(fixture);
+    const plantArrival = await postStepOutsideGeofence(fixture, load, 'Arrival at plant');
+    const [loading, departure, siteArrival] = await syncOfflineSteps(fixture, load, [
+      'Loading',
+      'Departure',
+      'On site',
+    ]);
+
+    const response = await postOverride(fixture, plantArrival);
+
+    expect(response.body.trip).toMatchObject({
+      status_name: 'On site',
+      plant_arrived_at: plantArrival.at,
+      loading_started_at: loading.at,
+      departed_at: departure.at,
+      site_arrived_at: siteArrival.at,
+    });
+  });
+
+  it('is logged with its user and reason', async () => {
+    const { fixture, event } = await createRefusedArrival();
+
+    const response = await postOverride(fixture, event);
+
+    expect(response.body).toMatchObject({ overridden_by_name: 'Dana Dispatch', override_reason: 'Confirmed by phone' });
+  });
+
+  it('makes a retry of the refused request succeed', async () => {
+    const { fixture, load, event } = await createRefusedArrival();
+    await postOverride(fixture, event);
+
+    const response = await postStep(fixture, load, 'On site', { id: event.id, lat: event.lat });
+
+    expect(response.body.state).toBe('accepted');
+  });
+
+  it('accepts only one of two attempts at the same step', async () => {
+    const { fixture, load, event } = await createRefusedArrival();
+    await postStepOutsideGeofence(fixture, load, 'On site');
+
+    const response = await postOverride(fixture, event);
+
+    expect(response.body.trip.events.slice(-2)).toMatchObject([{ state: 'accepted' }, { state: 'refused' }]);
+  });
+
+  it('closes the review of an earlier attempt at the same step', async () => {
+    const { fixture, load } = await createRefusedArrival();
+    const secondAttempt = await postStepOutsideGeofence(fixture, load, 'On site');
+
+    const response = await postOverride(fixture, secondAttempt);
+
+    expect(listWaitingStatusNames(response.body.trip)).toEqual([]);
+  });
+
+  it('leaves a step after a skipped status for its own review', async () => {
+    const { fixture, load, event } = await createRefusedArrival();
+    await postStep(fixture, load, 'Delivered');
+
+    const response = await postOverride(fixture, event);
+
+    expect(listWaitingStatusNames(response.body.trip)).toEqual(['Delivered']);
+  });
+
+  it('is refused for a step behind one that still awaits review', async () => {
+    const { fixture, load } = await createRefusedArrival();
+    const [pouring] = await syncOfflineSteps(fixture, load, ['Pouring']);
+
+    const response = await postOverride(fixture, pouring);
+
+    expect(response.body.error.details.reason).toBe('earlier_event_waiting');
+  });
+
+  it('succeeds for only one of two concurrent requests', async () => {
+    const { fixture, event } = await createRefusedArrival();
+
+    const responses = await Promise.all([postOverride(fixture, event), postOverride(fixture, event)]);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+  });
+
+  it('keeps a rejected load rejected', async () => {
+    const { fixture, load, event } = await createRefusedArrival();
+    await fixture.driver.post(`/loads/${load.id}/reject`, { reason: 'Wrong mix' });
+
+    const response = await postOverride(fixture, event);
+
+    expect(response.body.trip).toMatchObject({ state: 'rejected', site_arrived_at: event.at });
+  });
+
+  it('requires a reason', async () => {
+    const { fixture, event } = await createRefusedArrival();
+
+    const response = await fixture.dispatcher.post(`/status-events/${event.id}/override`, { reason: ' ' });
+
+    expect(response.body.error.details.fields).toMatchObject([{ field: 'reason' }]);
+  });
+
+  it.each(['driver', 'manager', 'quality'])('is forbidden to the role %s', async (role) => {
+    const { fixture, event } = await createRefusedArrival();
+
+    const response = await postOverride({ ...fixture, dispatcher: await createUser(fixture.admin, role) }, event);
+
+    expect(response.status).toBe(403);
+  });
+
+  it("responds 404 to another company's dispatcher", async () => {
+    const { event } = await createRefusedArrival();
+
+    const response = await postOverride(await createCompanyFixture(server), event);
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('a load that was cancelled while its driver was offline', () => {
+  it("stays cancelled while the driver's steps await review", async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createAssignedLoad(fixture);
+    await postCancellation(fixture, load);
+
+    await syncOfflineSteps(fixture, load, ['Arrival at plant']);
+
+    expect(await fetchTrip(fixture, load)).toMatchObject({
+      state: 'cancelled',
+      events: [{ refusal_reason: 'load_cancelled', awaiting_review: true }],
+    });
+  });
+
+  it('is delivered after one override', async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createLoadAtStatus(fixture, 'On site');
+    await postCancellation(fixture, load);
+    const [pouring, delivery] = await syncOfflineSteps(fixture, load, ['Pouring', 'Delivered']);
+
+    const response = await postOverride(fixture, pouring);
+
+    expect(response.body.trip).toMatchObject({ state: 'delivered', finished_at: delivery.at });
+  });
+
+  it('completes its cancelled order after the override', async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createAssignedLoad(fixture);
+    await fixture.dispatcher.post(`/orders/${load.order_id}/cancel`).expect(200);
+    const [firstEvent] = await syncOfflineSteps(fixture, load);
+
+    await postOverride(fixture, firstEvent);
+
+    expect((await fixture.dispatcher.get(`/orders/${load.order_id}`)).body.state).toBe('completed');
+  });
+});
+
+describe('a load that was reassigned while its driver was offline', () => {
+  it("stores the former driver's step for review without revealing the trip", async () => {
+    const { fixture, load } = await createReassignedLoad();
+
+    const response = await postStep(fixture, load, 'Arrival at plant');
+
+    expect(response.body.error.details).toMatchObject({ reason: 'load_reassigned', awaiting_review: true, trip: null });
+  });
+
+  it('returns to the former driver and truck after an override', async () => {
+    const { fixture, load } = await createReassignedLoad();
+    const [firstEvent] = await syncOfflineSteps(fixture, load);
+
+    await postOverride(fixture, firstEvent);
+
+    expect(await fetchTrip(fixture, load)).toMatchObject({
+      state: 'delivered',
+      driver_id: fixture.driver.id,
+      truck_id: fixture.truck.id,
+    });
+  });
+
+  it("stays with a new driver whose first step awaits review after the former driver's override", async () => {
+    const { fixture, load, otherFixture } = await createReassignedLoad();
+    await postStepOutsideGeofence(otherFixture, load, 'Arrival at plant');
+    const [firstEvent] = await syncOfflineSteps(fixture, load);
+
+    await postOverride(fixture, firstEvent).expect(200);
+
+    expect((await fetchTrip(fixture, load)).driver_id).toBe(otherFixture.driver.id);
+  });
+});
+
+describe("overriding a former driver's trip after the new driver has started", () => {
+  async function overrideFormerDriver(statusNames) {
+    const { fixture, load, otherFixture } = await createReassignedLoad();
+    await advanceLoad(otherFixture, load, 'Loading');
+    const events = await syncOfflineSteps(fixture, load, statusNames);
+    const { body } = await postOverride(fixture, events[0]).expect(200);
+    return { fixture, otherFixture, load, events, extraLoad: body.trip };
+  }
+
+  it('records an extra load with the former driver and truck', async () => {
+    const { fixture, extraLoad } = await overrideFormerDriver();
+
+    expect(extraLoad).toMatchObject({
+      seq: 2,
+      state: 'delivered',
+      driver_id: fixture.driver.id,
+      truck_id: fixture.truck.id,
+    });
+  });
+
+  it('allocates the next ticket number to the extra load', async () => {
+    const { extraLoad } = await overrideFormerDriver();
+
+    expect(extraLoad.ticket_no).toMatch(/-0+2$/);
+  });
+
+  it("leaves the new driver's trip unchanged", async () => {
+    const { fixture, otherFixture, load } = await overrideFormerDriver();
+
+    expect(await fetchTrip(fixture, load)).toMatchObject({ status_name: 'Loading', driver_id: otherFixture.driver.id });
+  });
+
+  it("applies the former driver's later steps to the extra load", async () => {
+    const { fixture, load, extraLoad } = await overrideFormerDriver(['Arrival at plant']);
+
+    const response = await postStep(fixture, load, 'Loading');
+
+    expect(response.body).toMatchObject({ state: 'accepted', load_id: extraLoad.id });
+  });
+
+  it('records no second extra load for a second override', async () => {
+    const { fixture, events, extraLoad } = await overrideFormerDriver(['Arrival at plant', 'Departure']);
+
+    const response = await postOverride(fixture, events[1]);
+
+    expect(response.body.load_id).toBe(extraLoad.id);
+  });
+});
