@@ -142,6 +142,25 @@ describe('marker', () => {
 
     expect(await fetchMarkers(dispatcher)).toMatchObject([{ lat: 53.48 }]);
   });
+
+  it('does not move backwards for the backlog of a phone whose clock is ahead', async () => {
+    const { driver, dispatcher, load } = await createTripFixture();
+    await postPositions(driver, load, [{ lat: 53.48, at: FUTURE_TIME }]);
+
+    await postPositions(driver, load, [{ lat: 53.51, at: addMinutes(FUTURE_TIME, -5) }]);
+
+    expect(await fetchMarkers(dispatcher)).toMatchObject([{ lat: 53.48 }]);
+  });
+
+  it('moves on a minute after a future-dated position when the clock is still ahead', async () => {
+    const { driver, dispatcher, load } = await createTripFixture();
+    await postPositions(driver, load, [{ lat: 53.51, at: FUTURE_TIME }]);
+    server.clock.setNow(addMinutes(server.clock.getNow(), 1));
+
+    await postPositions(driver, load, [{ lat: 53.48, at: addMinutes(server.clock.getNow(), 3) }]);
+
+    expect(await fetchMarkers(dispatcher)).toMatchObject([{ lat: 53.48 }]);
+  });
 });
 
 describe('validation', () => {

@@ -24,7 +24,8 @@ export type PositionInput = z.output<typeof positionInputSchema>;
 
 export const positionBatchSchema = z.object({
   load_id: idSchema,
-  positions: z.array(positionInputSchema).min(1).max(MAX_POSITIONS_PER_BATCH),
+  /** An empty batch only fetches the receipt. */
+  positions: z.array(positionInputSchema).max(MAX_POSITIONS_PER_BATCH),
 });
 export type PositionBatch = z.output<typeof positionBatchSchema>;
 

@@ -27,6 +27,8 @@ create table latest_positions (
   heading integer,
   -- The earlier of the device's and the server's time.
   at timestamptz(3) not null,
+  -- The device's time, if it was ahead of the server's.
+  future_at timestamptz(3),
   foreign key (company_id, load_id) references loads (company_id, id)
 );
 

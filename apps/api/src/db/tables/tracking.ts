@@ -12,6 +12,8 @@ interface PositionsTable extends PositionEvent {
 
 interface LatestPositionsTable extends PositionEvent {
   company_id: string;
+  /** The device's time, if it was ahead of the server's. */
+  future_at: string | null;
 }
 
 /** The load that each truck's marker belongs to: the most recently started of its active loads. */

@@ -11,10 +11,10 @@ const MAX_NOTIFICATION_COUNT = 10;
 // $1 user id, $2 token version, $3 load id, $4 positions as JSON, $5 the server's time.
 const STORE_BATCH_STATEMENT = `
   with trip as (
-    select loads.id as load_id, loads.company_id, loads.truck_id, orders.customer_id, loads.started_at, loads.finished_at,
+    select loads.id as load_id, loads.company_id, loads.truck_id, orders.customer_id,
+      loads.started_at, loads.finished_at, assignments.assigned_at,
       loads.driver_id is not distinct from users.id as is_own,
-      loads.driver_id is not distinct from users.id and loads.state = 'active' as is_active,
-      assignments.assigned_at
+      loads.driver_id is not distinct from users.id and loads.state = 'active' as is_active
     from users
     join load_assignments assignments on assignments.company_id = users.company_id and assignments.driver_id = users.id
     join loads on loads.id = assignments.load_id
@@ -36,15 +36,20 @@ const STORE_BATCH_STATEMENT = `
     returning *
   ),
   moved_marker as (
-    insert into latest_positions (company_id, load_id, truck_id, lat, lng, speed_kmh, heading, at)
-    select company_id, load_id, truck_id, lat, lng, speed_kmh, heading, least(at, received_at)
+    insert into latest_positions (company_id, load_id, truck_id, lat, lng, speed_kmh, heading, at, future_at)
+    select company_id, load_id, truck_id, lat, lng, speed_kmh, heading,
+      least(at, received_at), case when at > received_at then at end
     from new_positions
     order by new_positions.at desc
     limit 1
     on conflict (load_id) do update
-      set (truck_id, lat, lng, speed_kmh, heading, at)
-        = (excluded.truck_id, excluded.lat, excluded.lng, excluded.speed_kmh, excluded.heading, excluded.at)
+      set truck_id = excluded.truck_id, lat = excluded.lat, lng = excluded.lng, speed_kmh = excluded.speed_kmh,
+        heading = excluded.heading, at = excluded.at, future_at = excluded.future_at
       where excluded.at >= latest_positions.at
+        -- Only the device's time identifies the backlog of a clock that is ahead. It counts for one minute,
+        -- so that a single wrong time cannot freeze the marker.
+        and (excluded.future_at < latest_positions.future_at
+          and excluded.at < latest_positions.at + interval '1 minute') is not true
     returning truck_id, load_id, lat, lng, speed_kmh, heading, at
   )
   select company_id, customer_id, is_active,
