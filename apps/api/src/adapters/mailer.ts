@@ -1,5 +1,8 @@
 import { createTransport } from 'nodemailer';
 
+/** Nodemailer's defaults of several minutes would let an unresponsive server block the other jobs. */
+const SMTP_TIMEOUT_MS = 30_000;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -11,7 +14,10 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport(
+    { url: smtpUrl, connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS },
+    { from },
+  );
   return {
     async sendMail(mail) {
       await transport.sendMail(mail);

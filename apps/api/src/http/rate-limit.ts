@@ -12,12 +12,14 @@ export interface FailureLimiter {
    * Once `key` has reached the failure limit, every attempt is `rate_limited`, a correct one included.
    */
   runAttempt<Result>(key: string, verifySecret: () => Promise<Result | undefined>): Promise<Result | undefined>;
+  /** Counts an attempt whatever its outcome, for an action that has no secret to verify. */
+  countAttempt(key: string): Promise<void>;
 }
 
 function assertBelowLimit(failures: RateLimiterRes | null): void {
   if (!failures || failures.consumedPoints < MAX_FAILURE_COUNT) return;
   const retry_after_s = Math.ceil(failures.msBeforeNext / 1000);
-  throw new ApiError('rate_limited', `${MAX_FAILURE_COUNT} attempts failed; retry in ${retry_after_s} s`, {
+  throw new ApiError('rate_limited', `Limit of ${MAX_FAILURE_COUNT} attempts reached; retry in ${retry_after_s} s`, {
     retry_after_s,
   });
 }
@@ -39,6 +41,9 @@ export function createFailureLimiter(pool: pg.Pool): FailureLimiter {
       // Checked again because concurrent attempts all pass the first check.
       assertBelowLimit(result === undefined ? await limiter.penalty(keyHash) : await limiter.get(keyHash));
       return result;
+    },
+    async countAttempt(key) {
+      assertBelowLimit(await limiter.penalty(hashSecret(key)));
     },
   };
 }

@@ -28,3 +28,18 @@ export interface Company extends Required<CompanyInput> {
   workflow_version: number;
   created_at: string;
 }
+
+/** The response of `GET /company/setup`. The counts leave out deactivated records. */
+export interface SetupSummary {
+  plant_count: number;
+  truck_count: number;
+  user_count: number;
+  driver_count: number;
+  customer_count: number;
+  site_count: number;
+  mix_count: number;
+  trip_status_count: number;
+  test_standard_count: number;
+  has_orders: boolean;
+  volume_unit_fixed: boolean;
+}

@@ -16,12 +16,16 @@ export type UserInvitation = z.output<typeof userInvitationSchema>;
 export const userChangesSchema = userInvitationSchema.omit({ email: true }).extend({ active: z.boolean() }).partial();
 export type UserChanges = z.output<typeof userChangesSchema>;
 
+export const profileChangesSchema = z.object({ name: nameSchema });
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
+
 export interface User {
   id: string;
   name: string;
   email: string;
   role: Role;
   customer_id: string | null;
+  customer_name: string | null;
   active: boolean;
   /** Null until the user accepts the invitation. */
   joined_at: string | null;
@@ -31,8 +35,14 @@ export interface InvitedUser extends User {
   invitation_code: string;
 }
 
+export interface ResetCode {
+  reset_code: string;
+}
+
 /** The response of `GET /me`. */
 export interface Profile extends Pick<User, 'id' | 'name' | 'email' | 'role' | 'customer_id'> {
+  /** False for a user who has only used single sign-on. */
+  has_password: boolean;
   /** Null for a first admin who has not completed Company setup. */
   company: Company | null;
 }

@@ -1,3 +1,4 @@
+import type { AccountCodePurpose } from '@pourpace/shared/schemas/auth';
 import type { CompanyInput } from '@pourpace/shared/schemas/company';
 import type { Role } from '@pourpace/shared/schemas/users';
 import type { Generated } from 'kysely';
@@ -32,12 +33,27 @@ interface RefreshTokensTable {
   expires_at: string;
 }
 
-export type AccountCodePurpose = 'invitation' | 'password_reset';
-
 interface AccountCodesTable {
   code_hash: string;
   user_id: string;
   purpose: AccountCodePurpose;
+  expires_at: string;
+}
+
+export interface SsoRequestsTable {
+  state_hash: string;
+  domain: string;
+  provider_code_verifier: string;
+  app_code_challenge: string;
+  app_redirect_uri: string;
+  expires_at: string;
+}
+
+interface SsoCodesTable {
+  code_hash: string;
+  app_code_challenge: string;
+  email: string;
+  subject: string;
   expires_at: string;
 }
 
@@ -46,4 +62,6 @@ export interface AccountTables {
   users: UsersTable;
   refresh_tokens: RefreshTokensTable;
   account_codes: AccountCodesTable;
+  sso_requests: SsoRequestsTable;
+  sso_codes: SsoCodesTable;
 }

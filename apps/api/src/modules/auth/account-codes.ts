@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from '@pourpace/shared/rules/time';
+import type { AccountCodePurpose } from '@pourpace/shared/schemas/auth';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import type { AccountCodePurpose } from '../../db/tables/accounts.ts';
+import type { Transaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { hashSecret } from './secrets.ts';
+import { enqueueJob } from '../../jobs/enqueue-job.ts';
+import { encryptSecret, hashSecret } from './secrets.ts';
 
 /** Omits characters that are misread when copied by eye: 0, 1, I, L, O and U. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -43,6 +45,26 @@ export async function createAccountCode(
   return code;
 }
 
+/** Creates a code and, if the server has a mailer, enqueues the mail that carries it. */
+export async function issueAccountCode(
+  { config, mailer }: ServerContext,
+  { db, now }: Transaction,
+  userId: string,
+  purpose: AccountCodePurpose,
+): Promise<string> {
+  const code = await createAccountCode(db, userId, purpose, now);
+  if (mailer) {
+    // A job's payload is stored in the database, where no code may be readable.
+    const encrypted_code = await encryptSecret(config.JWT_SECRET, code);
+    await enqueueJob(db, 'send_account_mail', { code_hash: hashCode(code), encrypted_code });
+  }
+  return code;
+}
+
+export async function revokeAccountCodes(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('account_codes').where('user_id', '=', userId).execute();
+}
+
 interface CodeAttempt {
   code: string;
   purpose: AccountCodePurpose;
@@ -69,10 +91,10 @@ export async function verifyAccountCode(
 
 /** Deletes all of the user's codes. Fails if a concurrent request has used `code` since it was verified. */
 export async function consumeAccountCode(db: Database, userId: string, code: string): Promise<void> {
-  const deletedCodes = await db
+  await db
     .deleteFrom('account_codes')
-    .where('user_id', '=', userId)
+    .where('code_hash', '=', hashCode(code))
     .returning('code_hash')
-    .execute();
-  if (!deletedCodes.some(({ code_hash }) => code_hash === hashCode(code))) throw createInvalidCodeError();
+    .executeTakeFirstOrThrow(() => createInvalidCodeError());
+  await revokeAccountCodes(db, userId);
 }

@@ -1,7 +1,13 @@
-import { invitationAcceptanceSchema, loginSchema, refreshTokenInputSchema } from '@pourpace/shared/schemas/auth';
+import {
+  accountCodeInputSchema,
+  invitationAcceptanceSchema,
+  loginSchema,
+  refreshTokenInputSchema,
+} from '@pourpace/shared/schemas/auth';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
-import { acceptInvitation } from '../users/invitations.service.ts';
+import { acceptInvitation, previewInvitation } from '../users/invitations.service.ts';
+import { createAppLinksRouter } from './app-links.routes.ts';
 import { signInWithPassword } from './login.service.ts';
 import { endSession, refreshSession } from './sessions.service.ts';
 
@@ -24,10 +30,17 @@ export function createAuthRouter(context: ServerContext): Router {
     response.status(204).end();
   });
 
+  router.post('/auth/preview-invitation', async (request, response) => {
+    const { code } = accountCodeInputSchema.parse(request.body);
+    response.json(await previewInvitation(context, code, String(request.ip)));
+  });
+
   router.post('/auth/accept-invitation', async (request, response) => {
     const acceptance = invitationAcceptanceSchema.parse(request.body);
     response.json(await acceptInvitation(context, acceptance, String(request.ip)));
   });
+
+  router.use(createAppLinksRouter());
 
   return router;
 }

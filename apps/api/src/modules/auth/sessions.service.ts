@@ -10,7 +10,7 @@ import { generateSecret, hashSecret } from './secrets.ts';
 
 const REFRESH_TOKEN_LIFETIME_MINUTES = 60 * 24 * 60;
 
-interface SessionUser {
+export interface SessionUser {
   id: string;
   active: boolean;
   token_version: number;
@@ -91,4 +91,17 @@ export function endSession(context: ServerContext, refreshToken: string): Promis
     await db.deleteFrom('refresh_tokens').where('session_id', '=', sessionId).execute();
     await db.updateTable('users').set({ push_token: null }).where('id', '=', user.id).execute();
   });
+}
+
+/** Revokes the user's refresh tokens, except those in the session of `retainedToken`. */
+export async function revokeRefreshTokens(db: Database, userId: string, retainedToken?: string): Promise<void> {
+  let query = db.deleteFrom('refresh_tokens').where('user_id', '=', userId);
+  if (retainedToken) {
+    const sessionId = db
+      .selectFrom('refresh_tokens')
+      .select('session_id')
+      .where('token_hash', '=', hashSecret(retainedToken));
+    query = query.where('session_id', 'is distinct from', sessionId);
+  }
+  await query.execute();
 }

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { getCurrentAccount, getCurrentUser, requirePermission } from '../../http/authentication.ts';
 import { getCompany } from './company.queries.ts';
 import { createCompany, updateCompany } from './company.service.ts';
+import { getSetupSummary } from './setup-summary.ts';
 
 export function createCompanyRouter(context: ServerContext): Router {
   const router = Router();
@@ -15,6 +16,10 @@ export function createCompanyRouter(context: ServerContext): Router {
 
   router.get('/company', requirePermission('settings:read'), async (request, response) => {
     response.json(await getCompany(context.db, getCurrentUser(request).company_id));
+  });
+
+  router.get('/company/setup', requirePermission('settings:read'), async (request, response) => {
+    response.json(await getSetupSummary(context.db, getCurrentUser(request).company_id));
   });
 
   router.patch('/company', requirePermission('settings:write'), async (request, response) => {

@@ -7,10 +7,11 @@ import type { Account, CurrentUser } from '../auth/accounts.ts';
 import { insertDefaultTestStandards } from '../test-standards/default-test-standards.ts';
 import { insertDefaultTripStatuses } from '../trip-statuses/default-trip-statuses.ts';
 import { lockCompany } from './company.queries.ts';
+import { getSetupSummary } from './setup-summary.ts';
 
-export function createCompany(context: ServerContext, account: Account, input: CompanyInput): Promise<Company> {
+export async function createCompany(context: ServerContext, account: Account, input: CompanyInput): Promise<Company> {
   if (account.role !== 'admin') throw new ApiError('forbidden', `Role ${account.role} cannot create a company`);
-  return runTransaction(context, async ({ db, now }) => {
+  const createdCompany = await runTransaction(context, async ({ db, now }) => {
     const company = await db
       .insertInto('companies')
       .values({ ...input, created_at: now })
@@ -27,17 +28,14 @@ export function createCompany(context: ServerContext, account: Account, input: C
     await insertDefaultTestStandards(db, company.id);
     return company;
   });
+  // A socket joins its company's rooms when it connects.
+  context.realtime.disconnectUser(account.id);
+  return createdCompany;
 }
 
 async function assertNoStoredVolumes(db: Database, companyId: string): Promise<void> {
-  const record = await db
-    .selectFrom('trucks')
-    .select('id')
-    .where('company_id', '=', companyId)
-    .unionAll(db.selectFrom('orders').select('id').where('company_id', '=', companyId))
-    .limit(1)
-    .executeTakeFirst();
-  if (record)
+  const { volume_unit_fixed } = await getSetupSummary(db, companyId);
+  if (volume_unit_fixed)
     throw createInvalidStateError('volume_unit_fixed', 'volume_unit cannot change once a truck or an order exists');
 }
 

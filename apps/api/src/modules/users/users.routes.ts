@@ -4,8 +4,8 @@ import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
 import { createSinglePage } from '../../http/pagination.ts';
-import { inviteUser } from './invitations.service.ts';
-import { listUsers, updateUser } from './users.service.ts';
+import { inviteUser, resendInvitation } from './invitations.service.ts';
+import { deleteUser, issueResetCode, listUsers, updateUser } from './users.service.ts';
 
 export function createUsersRouter(context: ServerContext): Router {
   const router = Router();
@@ -23,6 +23,22 @@ export function createUsersRouter(context: ServerContext): Router {
     const { id } = idParamsSchema.parse(request.params);
     const changes = userChangesSchema.parse(request.body);
     response.json(await updateUser(context, getCurrentUser(request), id, changes));
+  });
+
+  router.delete('/users/:id', requirePermission('settings:write'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    await deleteUser(context, getCurrentUser(request), id);
+    response.status(204).end();
+  });
+
+  router.post('/users/:id/invitation', requirePermission('settings:write'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await resendInvitation(context, getCurrentUser(request), id));
+  });
+
+  router.post('/users/:id/password-reset', requirePermission('settings:write'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await issueResetCode(context, getCurrentUser(request), id));
   });
 
   return router;
