@@ -7,7 +7,7 @@ import { createFakeNotifications } from './notifications';
 function createFakeCredentials() {
   let credentials = null;
   return {
-    readCredentials: jest.fn(async () => credentials),
+    readCredentials: async () => credentials,
     async writeCredentials(newCredentials) {
       credentials = newCredentials;
     },
