@@ -3,7 +3,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type MapRegion,
 } from '@pourpace/mobile/src/components/map/map-region';
-import { MapPin, PIN_ANCHOR, PIN_SIZE } from '@pourpace/mobile/src/components/map/MapPin';
+import { getPinAnchor, MapPin, PIN_SIZE } from '@pourpace/mobile/src/components/map/MapPin';
 import type {
   MapCircleProps,
   MapLineProps,
@@ -121,7 +121,8 @@ function GridMapView({ ref, label, initialCoordinates, onPress, children }: MapV
 
 function GridMarker({ coordinates, pin, label, zIndex = 0, onPress }: MapMarkerProps): ReactNode {
   const [x, y] = toPoint(useContext(ProjectionContext), coordinates);
-  const offset = { left: x - PIN_ANCHOR.x * PIN_SIZE.width, top: y - PIN_ANCHOR.y * PIN_SIZE.height };
+  const anchor = getPinAnchor(pin);
+  const offset = { left: x - anchor.x * PIN_SIZE.width, top: y - anchor.y * PIN_SIZE.height };
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}

@@ -14,6 +14,7 @@ interface GeofenceMarkerProps {
   color: string;
 }
 
+/** The caption is above the pin, so that the plate of a truck inside the geofence does not cover it. */
 function GeofenceMarker({ geofence, icon, color }: GeofenceMarkerProps): ReactNode {
   const { Circle, Marker } = useDevice().map;
   return (
@@ -24,7 +25,11 @@ function GeofenceMarker({ geofence, icon, color }: GeofenceMarkerProps): ReactNo
         fillColor={applyOpacity(color, 0.13)}
         strokeColor={applyOpacity(color, 0.55)}
       />
-      <Marker coordinates={geofence} label={geofence.name} pin={{ icon, color, caption: geofence.name }} />
+      <Marker
+        coordinates={geofence}
+        label={geofence.name}
+        pin={{ icon, color, caption: geofence.name, captionAbove: true }}
+      />
     </>
   );
 }

@@ -7,24 +7,37 @@ import { Icon, type IconName } from '../ui/Icon';
 const DISC_SIZE = 34;
 
 /** Google Maps draws a marker as a bitmap, which needs a fixed size. */
-export const PIN_SIZE = { width: 144, height: 58 };
-/** The centre of the disc, as fractions of `PIN_SIZE`. */
-export const PIN_ANCHOR = { x: 0.5, y: DISC_SIZE / 2 / PIN_SIZE.height };
+export const PIN_SIZE = { width: 156, height: 58 };
 
 export interface MapPinProps {
   icon: IconName;
   color: string;
   caption: string;
+  captionAbove?: boolean;
   /** Clockwise, in degrees. */
   iconRotation?: number;
   selected?: boolean;
   dimmed?: boolean;
 }
 
-/** What a marker looks like: a coloured disc above a caption. */
-export function MapPin({ icon, color, caption, iconRotation = 0, selected, dimmed }: MapPinProps): ReactNode {
+/** The centre of the disc, as fractions of `PIN_SIZE`. */
+export function getPinAnchor({ captionAbove }: MapPinProps): { x: number; y: number } {
+  const discCenter = DISC_SIZE / 2 / PIN_SIZE.height;
+  return { x: 0.5, y: captionAbove ? 1 - discCenter : discCenter };
+}
+
+/** What a marker looks like: a coloured disc and a caption. */
+export function MapPin({
+  icon,
+  color,
+  caption,
+  captionAbove,
+  iconRotation = 0,
+  selected,
+  dimmed,
+}: MapPinProps): ReactNode {
   return (
-    <View collapsable={false} style={styles.pin}>
+    <View collapsable={false} style={[styles.pin, captionAbove && styles.reversed]}>
       <View style={[styles.disc, { backgroundColor: color }, selected && styles.selected, dimmed && styles.dimmed]}>
         <View style={{ transform: [{ rotate: `${iconRotation}deg` }] }}>
           <Icon name={icon} size={16} color={colors.textOnAccent} />
@@ -48,6 +61,7 @@ export function MapPin({ icon, color, caption, iconRotation = 0, selected, dimme
 
 const styles = StyleSheet.create({
   pin: { ...PIN_SIZE, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  reversed: { flexDirection: 'column-reverse' },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

@@ -11,7 +11,7 @@ import MapView, {
   type MapStyleElement,
 } from 'react-native-maps';
 import { getEnclosingRegion } from '../../components/map/map-region';
-import { MapPin, PIN_ANCHOR } from '../../components/map/MapPin';
+import { getPinAnchor, MapPin } from '../../components/map/MapPin';
 import { colors } from '../../theme/theme';
 import type { MapCircleProps, MapLineProps, MapMarkerProps, MapService, MapViewProps } from '../map';
 
@@ -72,7 +72,7 @@ function GoogleMarker({ coordinates, pin, label, zIndex, onPress }: MapMarkerPro
     <Marker
       accessibilityLabel={label}
       coordinate={toLatLng(coordinates)}
-      anchor={PIN_ANCHOR}
+      anchor={getPinAnchor(pin)}
       zIndex={zIndex}
       tracksViewChanges={drawnPinKey !== pinKey}
       stopPropagation

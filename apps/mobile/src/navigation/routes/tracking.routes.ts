@@ -1,3 +1,6 @@
+import { CustomerOrderScreen } from '../../screens/customer/CustomerOrderScreen';
+import { CustomerOrdersScreen } from '../../screens/customer/CustomerOrdersScreen';
+import { LiveMapScreen } from '../../screens/manager/LiveMapScreen';
 import type { ScreenComponents } from '../routes';
 
 export type TrackingRoutes = {
@@ -6,4 +9,8 @@ export type TrackingRoutes = {
   CustomerOrder: { orderId: string };
 };
 
-export const trackingScreens: Partial<ScreenComponents<TrackingRoutes>> = {};
+export const trackingScreens: ScreenComponents<TrackingRoutes> = {
+  LiveMap: LiveMapScreen,
+  CustomerOrders: CustomerOrdersScreen,
+  CustomerOrder: CustomerOrderScreen,
+};
