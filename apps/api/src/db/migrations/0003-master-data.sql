@@ -40,7 +40,7 @@ create table sites (
   unique (company_id, id),
   foreign key (company_id, customer_id) references customers (company_id, id)
 );
-create index on sites (customer_id);
+create index on sites (customer_id, name, id);
 create index on sites (company_id, name, id);
 create index on sites using gin (name gin_trgm_ops);
 

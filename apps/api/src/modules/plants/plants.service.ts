@@ -1,7 +1,9 @@
 import type { Plant, PlantInput } from '@pourpace/shared/schemas/plants';
 import type { ServerContext } from '../../context.ts';
 import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
+import { publishMasterDataUpdate } from '../master-data/master-data-events.ts';
 
 export function listPlants({ db }: ServerContext, { company_id }: CurrentUser): Promise<Plant[]> {
   return db.selectFrom('plants').selectAll().where('company_id', '=', company_id).orderBy('name').execute();
@@ -20,12 +22,16 @@ export function createPlant({ db }: ServerContext, { company_id }: CurrentUser, 
 }
 
 export function updatePlant(
-  { db }: ServerContext,
+  context: ServerContext,
   { company_id }: CurrentUser,
   id: string,
   changes: Partial<PlantInput>,
 ): Promise<Plant> {
-  return updateCompanyRecord(db, 'plants', { company_id, id }, changes);
+  return runTransaction(context, async (transaction) => {
+    const plant = await updateCompanyRecord(transaction.db, 'plants', { company_id, id }, changes);
+    await publishMasterDataUpdate(transaction, company_id);
+    return plant;
+  });
 }
 
 export function deletePlant({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<void> {

@@ -3,8 +3,10 @@ import type { Site, SiteInput, SiteQuery } from '@pourpace/shared/schemas/sites'
 import type { ServerContext } from '../../context.ts';
 import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
 import { matchSearch } from '../../db/search.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import { fetchPage, NAME_ORDER } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
+import { publishMasterDataUpdate } from '../master-data/master-data-events.ts';
 
 const SEARCH_COLUMNS = ['name', 'address'] as const;
 
@@ -33,12 +35,16 @@ export function createSite({ db }: ServerContext, { company_id }: CurrentUser, i
 }
 
 export function updateSite(
-  { db }: ServerContext,
+  context: ServerContext,
   { company_id }: CurrentUser,
   id: string,
   changes: Partial<SiteInput>,
 ): Promise<Site> {
-  return updateCompanyRecord(db, 'sites', { company_id, id }, changes);
+  return runTransaction(context, async (transaction) => {
+    const site = await updateCompanyRecord(transaction.db, 'sites', { company_id, id }, changes);
+    await publishMasterDataUpdate(transaction, company_id);
+    return site;
+  });
 }
 
 export function deleteSite({ db }: ServerContext, { company_id }: CurrentUser, id: string): Promise<void> {
