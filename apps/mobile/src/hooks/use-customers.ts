@@ -1,7 +1,8 @@
 import type { Customer } from '@pourpace/shared/schemas/customers';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchCustomer, fetchCustomers } from '../services/customers.service';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { fetchCustomers } from '../services/customers.service';
 import { usePagedQuery, type PagedQueryResult } from './use-paged-query';
+import { useRecord } from './use-records';
 import { useApi } from './use-session';
 
 export function useCustomers(search: string, { active }: { active?: boolean } = {}): PagedQueryResult<Customer> {
@@ -12,11 +13,6 @@ export function useCustomers(search: string, { active }: { active?: boolean } = 
   });
 }
 
-/** Requests nothing while `customerId` is empty. */
 export function useCustomer(customerId: string | null | undefined): UseQueryResult<Customer> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['customers', customerId],
-    queryFn: customerId ? () => fetchCustomer(api, customerId) : skipToken,
-  });
+  return useRecord('/customers', customerId);
 }

@@ -1,7 +1,8 @@
 import type { Site } from '@pourpace/shared/schemas/sites';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchSite, fetchSites } from '../services/sites.service';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { fetchSites } from '../services/sites.service';
 import { usePagedQuery, type PagedQueryResult } from './use-paged-query';
+import { useRecord } from './use-records';
 import { useApi } from './use-session';
 
 export function useSites(
@@ -16,8 +17,6 @@ export function useSites(
   });
 }
 
-/** Requests nothing while `siteId` is empty. */
 export function useSite(siteId: string | null | undefined): UseQueryResult<Site> {
-  const api = useApi();
-  return useQuery({ queryKey: ['sites', siteId], queryFn: siteId ? () => fetchSite(api, siteId) : skipToken });
+  return useRecord('/sites', siteId);
 }

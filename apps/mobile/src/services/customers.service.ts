@@ -5,7 +5,3 @@ import type { ApiClient } from './api-client';
 export function fetchCustomers(api: ApiClient, query: Partial<CustomerQuery>): Promise<Page<Customer>> {
   return api.get('/customers', query);
 }
-
-export function fetchCustomer(api: ApiClient, customerId: string): Promise<Customer> {
-  return api.get(`/customers/${customerId}`);
-}

@@ -5,7 +5,3 @@ import type { ApiClient } from './api-client';
 export function fetchSites(api: ApiClient, query: Partial<SiteQuery>): Promise<Page<Site>> {
   return api.get('/sites', query);
 }
-
-export function fetchSite(api: ApiClient, siteId: string): Promise<Site> {
-  return api.get(`/sites/${siteId}`);
-}

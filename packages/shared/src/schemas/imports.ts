@@ -51,6 +51,7 @@ export interface ImportItem extends ImportedCustomer {
 
 export type ImportErrorReason =
   | 'value_required'
+  | 'site_incomplete'
   | 'value_too_long'
   | 'value_invalid'
   | 'email_invalid'

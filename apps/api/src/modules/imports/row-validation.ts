@@ -63,7 +63,7 @@ const rowWithSiteSchema = customerCellsSchema
 function getErrorReason(issue: z.core.$ZodIssue): ImportErrorReason {
   switch (issue.code) {
     case 'too_small':
-      return 'value_required';
+      return issue.path[0] === 'name' ? 'value_required' : 'site_incomplete';
     case 'too_big':
       return 'value_too_long';
     case 'invalid_format':

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCustomer, useCustomers } from '../../hooks/use-customers';
+import { useCustomers } from '../../hooks/use-customers';
 import { joinDetails } from '../../i18n/formatter';
+import { getNoCustomersState } from './empty-states';
 import { RecordPickerField, type RecordFieldProps } from './RecordPickerField';
 import { RecordPickerSheet, type PickerProps } from './RecordPickerSheet';
 
@@ -19,25 +20,20 @@ function CustomerPicker(props: PickerProps): ReactNode {
       search={search}
       onSearch={setSearch}
       describeRecord={(customer) => joinDetails(customer.tax_id, customer.phone)}
-      empty={{
-        icon: 'people-outline',
-        title: t('masterData.customers.emptyTitle'),
-        message: t('masterData.customers.emptyMessage'),
-      }}
+      empty={getNoCustomersState()}
       addLabel={t('masterData.customers.add')}
-      onAdd={() => navigation.navigate('CustomerEditor')}
+      onAdd={() => navigation.navigate('CustomerEditor', { closeAfterSave: true })}
     />
   );
 }
 
 /** Picks one of the company's active customers. Its form value is the customer's id. */
 export function CustomerField<Values extends FieldValues, Output>(props: RecordFieldProps<Values, Output>): ReactNode {
-  const customer = useCustomer(useWatch({ control: props.control, name: props.name }));
   return (
     <RecordPickerField
       {...props}
+      path="/customers"
       icon="people-outline"
-      selectedQuery={customer}
       renderPicker={(pickerProps) => <CustomerPicker {...pickerProps} />}
     />
   );

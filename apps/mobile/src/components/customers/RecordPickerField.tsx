@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useRecord, useRecordCreated } from '../../hooks/use-records';
 import { Field, type FieldProps } from '../form/Field';
 import { PickerButton } from '../form/PickerButton';
 import type { IconName } from '../ui/Icon';
-import type { QueryState } from '../ui/QueryContent';
 import type { NamedRecord, PickerProps } from './RecordPickerSheet';
 
 export interface RecordFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -13,21 +13,20 @@ export interface RecordFieldProps<Values extends FieldValues, Output> extends Fi
 }
 
 interface RecordPickerFieldProps<Values extends FieldValues, Output> extends RecordFieldProps<Values, Output> {
+  path: '/customers' | '/sites';
   icon: IconName;
   placeholder?: string;
-  /** The query for the record whose id is the field's value. */
-  selectedQuery: QueryState<NamedRecord>;
   renderPicker(props: PickerProps): ReactNode;
 }
 
-/** A field whose value is a record's id, and which shows that record's name. */
+/** A field whose value is a record's id, and which shows its name. A record added meanwhile becomes the value. */
 export function RecordPickerField<Values extends FieldValues, Output>({
   control,
   name,
   readOnly,
+  path,
   icon,
   placeholder,
-  selectedQuery,
   renderPicker,
   onChange,
   ...fieldProps
@@ -36,6 +35,7 @@ export function RecordPickerField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const [pickedRecord, setPickedRecord] = useState<NamedRecord>();
+  const selectedQuery = useRecord<NamedRecord>(path, field.value);
   const selectedRecord = [selectedQuery.data, pickedRecord].find((record) => record?.id === field.value);
   const pendingText = t(selectedQuery.error ? 'common.loadFailed' : 'common.loading');
 
@@ -45,6 +45,8 @@ export function RecordPickerField<Values extends FieldValues, Output>({
     field.onChange(record.id);
     onChange?.(record.id);
   };
+  useRecordCreated(path, selectRecord);
+
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
       <PickerButton

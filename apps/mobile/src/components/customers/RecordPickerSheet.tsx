@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermission } from '../../hooks/use-session';
+import { SearchableList, type SearchedQuery } from '../records/SearchableList';
 import { Button } from '../ui/Button';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { OptionRow } from '../ui/OptionSheet';
-import { QueryList, type ListQueryState } from '../ui/QueryList';
-import { SearchBar } from '../ui/SearchBar';
 import { Sheet } from '../ui/Sheet';
 
 export interface NamedRecord {
@@ -21,10 +20,7 @@ export interface PickerProps {
   onClose(): void;
 }
 
-interface RecordPickerSheetProps<Item> extends PickerProps {
-  query: ListQueryState<Item>;
-  search: string;
-  onSearch(search: string): void;
+interface RecordPickerSheetProps<Item> extends PickerProps, SearchedQuery<Item> {
   describeRecord(record: Item): string;
   empty: EmptyStateProps;
   addLabel: string;
@@ -35,15 +31,12 @@ interface RecordPickerSheetProps<Item> extends PickerProps {
 export function RecordPickerSheet<Item extends NamedRecord>({
   title,
   selectedId,
-  query,
-  search,
-  onSearch,
   describeRecord,
-  empty,
   addLabel,
   onAdd,
   onSelect,
   onClose,
+  ...listProps
 }: RecordPickerSheetProps<Item>): ReactNode {
   const { t } = useTranslation();
   const canAdd = usePermission('customers:write');
@@ -62,9 +55,9 @@ export function RecordPickerSheet<Item extends NamedRecord>({
       onClose={onClose}
       footer={canAdd && <Button label={addLabel} icon="add" variant="secondary" onPress={addRecord} />}
     >
-      <SearchBar placeholder={t('common.search')} onSearch={onSearch} />
-      <QueryList
-        query={query}
+      <SearchableList
+        {...listProps}
+        searchLabel={t('common.search')}
         renderItem={(record) => (
           <OptionRow
             option={{ id: record.id, label: record.name, description: describeRecord(record) }}
@@ -72,7 +65,6 @@ export function RecordPickerSheet<Item extends NamedRecord>({
             onPress={() => selectRecord(record)}
           />
         )}
-        empty={search ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') } : empty}
       />
     </Sheet>
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWatch, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSite, useSites } from '../../hooks/use-sites';
+import { useSites } from '../../hooks/use-sites';
+import { getNoSitesState } from './empty-states';
 import { RecordPickerField, type RecordFieldProps } from './RecordPickerField';
 import { RecordPickerSheet, type PickerProps } from './RecordPickerSheet';
 
@@ -18,11 +19,7 @@ function SitePicker({ customerId, ...props }: PickerProps & { customerId: string
       search={search}
       onSearch={setSearch}
       describeRecord={(site) => site.address}
-      empty={{
-        icon: 'location-outline',
-        title: t('masterData.sites.emptyTitle'),
-        message: t('masterData.sites.emptyMessage'),
-      }}
+      empty={getNoSitesState()}
       addLabel={t('masterData.sites.add')}
       onAdd={() => navigation.navigate('SiteEditor', { customerId })}
     />
@@ -35,14 +32,13 @@ export function SiteField<Values extends FieldValues, Output>({
   ...props
 }: RecordFieldProps<Values, Output> & { customerId: string | null | undefined }): ReactNode {
   const { t } = useTranslation();
-  const site = useSite(useWatch({ control: props.control, name: props.name }));
   return (
     <RecordPickerField
       {...props}
+      path="/sites"
       icon="location-outline"
       readOnly={props.readOnly || !customerId}
       placeholder={customerId ? undefined : t('masterData.sites.chooseCustomerFirst')}
-      selectedQuery={site}
       renderPicker={(pickerProps) => (customerId ? <SitePicker {...pickerProps} customerId={customerId} /> : null)}
     />
   );

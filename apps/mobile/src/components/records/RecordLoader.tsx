@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { QueryContent, type QueryState } from '../ui/QueryContent';
+import { Screen } from '../ui/Screen';
+
+interface RecordLoaderProps<Item> {
+  /** The screen's title until the record has loaded. */
+  title: string;
+  /** Undefined for a new record, which `children` then receives as undefined. */
+  id: string | undefined;
+  query: QueryState<Item> & { isFetchedAfterMount: boolean; isFetching: boolean };
+  children(record: Item | undefined): ReactNode;
+}
+
+/** Shows an editor once its record is current, because a form reads its default values only when it mounts. */
+export function RecordLoader<Item>({ title, id, query, children }: RecordLoaderProps<Item>): ReactNode {
+  const record = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  if (!id || record) return children(record);
+  return (
+    <Screen title={title}>
+      <QueryContent query={{ data: undefined, error: query.error, refetch: query.refetch }}>{() => null}</QueryContent>
+    </Screen>
+  );
+}
