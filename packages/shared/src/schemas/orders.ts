@@ -30,8 +30,16 @@ export const orderInputSchema = z.object({
   notes: notesSchema.optional(),
 });
 export type OrderInput = z.output<typeof orderInputSchema>;
+export type OrderField = keyof OrderInput;
 
-export const orderChangesSchema = orderInputSchema.extend({ version: z.int32().min(1) }).partial();
+/** The client may generate `id`, which makes the request safe to repeat. */
+export const newOrderSchema = orderInputSchema.extend({ id: idSchema.optional() });
+export type NewOrder = z.output<typeof newOrderSchema>;
+
+export const orderVersionSchema = z.object({ version: z.int32().min(1).optional() });
+export type OrderVersion = z.output<typeof orderVersionSchema>;
+
+export const orderChangesSchema = orderInputSchema.partial().extend(orderVersionSchema.shape);
 export type OrderChanges = z.output<typeof orderChangesSchema>;
 
 const stateListSchema = z
@@ -46,6 +54,7 @@ export const orderQuerySchema = searchQuerySchema.extend({
   sort: z.enum(['asc', 'desc']).default('desc'),
   from: localDateSchema.optional(),
   to: localDateSchema.optional(),
+  site_id: idSchema.optional(),
 });
 export type OrderQuery = z.output<typeof orderQuerySchema>;
 

@@ -24,6 +24,8 @@ create table orders (
   load_size numeric(5, 2),
   conflict_window_minutes integer not null,
   purchase_order text not null default '',
+  -- Stored in lower case, because case conversion dominates the time of an ILIKE scan.
+  search_text text generated always as (lower(number || ' ' || purchase_order)) stored,
   notes text not null default '',
   created_by uuid not null,
   created_at timestamptz(3) not null,
@@ -40,7 +42,7 @@ create index on orders (company_id, coalesce(requested_at, created_at), id);
 create index on orders (company_id, state, coalesce(requested_at, created_at), id);
 create index on orders (customer_id, coalesce(requested_at, created_at), id);
 create index on orders (company_id, requested_at);
-create index on orders (site_id);
+create index on orders (site_id, coalesce(requested_at, created_at), id);
 create index on orders (mix_id);
 
 create table loads (

@@ -36,7 +36,8 @@ async function updateOrderState(
     loads.map((load) => load.state),
   );
   if (state !== order.state) {
-    await updateCompanyRecord(transaction.db, 'orders', order, { state });
+    const on_hold = order.on_hold && state !== 'completed' && state !== 'cancelled';
+    await updateCompanyRecord(transaction.db, 'orders', order, { state, on_hold });
     if (state === 'completed') await notifyOrderCompleted(transaction, user, order, loads);
   }
   publishOrderUpdate(transaction, { ...order, state }, getDriverIds([...previousLoads, ...loads]));

@@ -1,9 +1,10 @@
-import { countLoads, MAX_LOADS_PER_ORDER } from '@pourpace/shared/rules/load-split';
+import { countLoads, MAX_LOADS_PER_ORDER, type PourPlan } from '@pourpace/shared/rules/load-split';
 import type { OrderInput, OrderState } from '@pourpace/shared/schemas/orders';
 import { assertRecordActive, getCompanyRecord } from '../../db/company-records.ts';
 import type { Database } from '../../db/database.ts';
 import type { OrderRow } from '../../db/tables/orders.ts';
-import { ApiError, createFieldError, createInvalidStateError } from '../../http/api-error.ts';
+import type { Transaction } from '../../db/transaction.ts';
+import { createFieldError, createInvalidStateError } from '../../http/api-error.ts';
 
 const REFERENCES = [
   { field: 'customer_id', table: 'customers' },
@@ -35,9 +36,9 @@ export async function assertValidReferences(
   }
 }
 
-export function assertFutureTime(requestedAt: string | null, now: string): void {
-  if (requestedAt !== null && requestedAt <= now) {
-    throw createFieldError('requested_at', 'time_in_past', `${requestedAt} is not in the future`);
+export function assertFutureTime(field: string, timestamp: string | null, now: string): void {
+  if (timestamp !== null && timestamp <= now) {
+    throw createFieldError(field, 'time_in_past', `${timestamp} is not in the future`);
   }
 }
 
@@ -60,12 +61,20 @@ export function assertOrderState(order: OrderRow, expectedStates: OrderState[]):
   }
 }
 
-/** A request without `version` skips the check. */
-export function assertCurrentVersion(order: OrderRow, version: number | undefined): void {
-  if (version !== undefined && version !== order.version) {
-    throw new ApiError(
-      'version_conflict',
-      `version is ${version}, but order ${order.number} is at version ${order.version}`,
-    );
-  }
+export async function assertValidEdit(
+  { db, now }: Transaction,
+  storedOrder: OrderRow,
+  values: Partial<OrderInput>,
+): Promise<void> {
+  const order = { ...storedOrder, ...values };
+  await assertValidReferences(db, order.company_id, order, storedOrder);
+  if (order.requested_at !== storedOrder.requested_at) assertFutureTime('requested_at', order.requested_at, now);
+  assertLoadCountWithinLimit(order.volume, order.load_size);
+}
+
+/** Refuses an order that lacks a field which only a draft may leave empty. */
+export function getPourPlan({ volume, pour_rate, requested_at, load_size }: OrderRow): PourPlan {
+  if (!requested_at) throw createFieldError('requested_at', 'value_required', 'required for a confirmed order');
+  if (!load_size) throw createFieldError('load_size', 'value_required', 'required for a confirmed order');
+  return { volume, pour_rate, requested_at, load_size };
 }

@@ -2,9 +2,9 @@ import { getDayEnd, getDayStart } from '@pourpace/shared/rules/time';
 import type { Page } from '@pourpace/shared/schemas/common';
 import type { LoadState } from '@pourpace/shared/schemas/loads';
 import type { Order, OrderQuery } from '@pourpace/shared/schemas/orders';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
-import { matchSearch } from '../../db/search.ts';
+import { createSearchPattern, matchSearch } from '../../db/search.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
@@ -14,7 +14,6 @@ type OrderSelection = SelectQueryBuilder<Tables, 'orders' | 'customers' | 'sites
 
 /** A draft without a requested time is listed at the time it was created. */
 const LIST_TIME = sql<string>`coalesce(orders.requested_at, orders.created_at)`;
-const SEARCH_COLUMNS = ['orders.number', 'orders.purchase_order', 'customers.name', 'sites.name'] as const;
 
 function sumLoadVolumes(state: LoadState): RawBuilder<string> {
   return sql`(select coalesce(sum(volume), 0.00) from loads where order_id = orders.id and state = ${state})`;
@@ -38,22 +37,38 @@ export function selectVisibleOrders(db: Database, user: CurrentUser): OrderSelec
     .where(isOrderVisibleTo(user));
 }
 
-export function getOrder(db: Database, user: CurrentUser, id: string): Promise<Order> {
-  return selectVisibleOrders(db, user)
-    .where('orders.id', '=', id)
-    .executeTakeFirstOrThrow(() => createNotFoundError('orders', id));
+export function findOrder(db: Database, user: CurrentUser, id: string): Promise<Order | undefined> {
+  return selectVisibleOrders(db, user).where('orders.id', '=', id).executeTakeFirst();
+}
+
+export async function getOrder(db: Database, user: CurrentUser, id: string): Promise<Order> {
+  const order = await findOrder(db, user, id);
+  if (!order) throw createNotFoundError('orders', id);
+  return order;
+}
+
+/** The condition reads only columns of `orders`, so PostgreSQL applies it before the joins. */
+function matchOrderSearch(db: Database, companyId: string, search: string): Expression<SqlBool> {
+  const selectMatchingIds = (table: 'customers' | 'sites'): Expression<unknown> =>
+    db.selectFrom(table).select('id').where('company_id', '=', companyId).where(matchSearch(['name'], search));
+  return sql`(
+    orders.search_text like lower(${createSearchPattern(search)})
+    or orders.customer_id in ${selectMatchingIds('customers')}
+    or orders.site_id in ${selectMatchingIds('sites')}
+  )`;
 }
 
 export function listOrders(
   db: Database,
   user: CurrentUser,
-  { state, from, to, search, sort, ...page }: OrderQuery,
+  { state, from, to, site_id, search, sort, ...page }: OrderQuery,
 ): Promise<Page<Order>> {
   let query = selectVisibleOrders(db, user);
   if (state) query = query.where('state', 'in', state);
   if (from) query = query.where(LIST_TIME, '>=', getDayStart(from, user.timezone));
   if (to) query = query.where(LIST_TIME, '<', getDayEnd(to, user.timezone));
-  if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
+  if (site_id) query = query.where('site_id', '=', site_id);
+  if (search) query = query.where(matchOrderSearch(db, user.company_id, search));
   return fetchPage(query, page, {
     sortExpression: LIST_TIME,
     idColumn: 'orders.id',

@@ -1,12 +1,19 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { orderChangesSchema, orderInputSchema, orderQuerySchema } from '@pourpace/shared/schemas/orders';
+import {
+  newOrderSchema,
+  orderChangesSchema,
+  orderQuerySchema,
+  orderVersionSchema,
+} from '@pourpace/shared/schemas/orders';
+import { pourChangeQuerySchema, pourChangeSchema } from '@pourpace/shared/schemas/pour-changes';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
 import { createSinglePage } from '../../http/pagination.ts';
 import { listOrderLoads } from '../loads/loads.queries.ts';
 import { getOrder, listOrders } from './orders.queries.ts';
-import { cancelOrder, confirmOrder, createOrder, updateOrder } from './orders.service.ts';
+import { cancelOrder, confirmOrder, createOrder, repeatOrder, updateOrder } from './orders.service.ts';
+import { changePour } from './rescheduling.service.ts';
 
 export function createOrdersRouter(context: ServerContext): Router {
   const router = Router();
@@ -17,7 +24,7 @@ export function createOrdersRouter(context: ServerContext): Router {
   });
 
   router.post('/orders', requirePermission('orders:write'), async (request, response) => {
-    const input = orderInputSchema.parse(request.body);
+    const input = newOrderSchema.parse(request.body);
     response.status(201).json(await createOrder(context, getCurrentUser(request), input));
   });
 
@@ -34,12 +41,26 @@ export function createOrdersRouter(context: ServerContext): Router {
 
   router.post('/orders/:id/confirm', requirePermission('orders:write'), async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await confirmOrder(context, getCurrentUser(request), id));
+    const version = orderVersionSchema.parse(request.body ?? {});
+    response.json(await confirmOrder(context, getCurrentUser(request), id, version));
   });
 
   router.post('/orders/:id/cancel', requirePermission('orders:write'), async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await cancelOrder(context, getCurrentUser(request), id));
+    const version = orderVersionSchema.parse(request.body ?? {});
+    response.json(await cancelOrder(context, getCurrentUser(request), id, version));
+  });
+
+  router.post('/orders/:id/repeat', requirePermission('orders:write'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.status(201).json(await repeatOrder(context, getCurrentUser(request), id));
+  });
+
+  router.post('/orders/:id/reschedule', requirePermission('orders:write'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    const query = pourChangeQuerySchema.parse(request.query);
+    const change = pourChangeSchema.parse(request.body);
+    response.json(await changePour(context, getCurrentUser(request), id, change, query));
   });
 
   router.get('/orders/:id/loads', requirePermission('loads:read'), async (request, response) => {

@@ -1,47 +1,41 @@
-import { planLoads } from '@pourpace/shared/rules/load-split';
 import { findDefaultLoadSize } from '@pourpace/shared/rules/load-size';
-import { isLoadUnstarted } from '@pourpace/shared/rules/order-state';
-import type { Order, OrderChanges, OrderInput } from '@pourpace/shared/schemas/orders';
+import { planLoads } from '@pourpace/shared/rules/load-split';
+import { CANCELLABLE_ORDER_STATES } from '@pourpace/shared/rules/order-changes';
+import { listRemainingLoads } from '@pourpace/shared/rules/reschedule';
+import type { NewOrder, Order, OrderChanges, OrderField, OrderVersion } from '@pourpace/shared/schemas/orders';
+import type { Insertable } from 'kysely';
 import type { ServerContext } from '../../context.ts';
-import { updateCompanyRecord } from '../../db/company-records.ts';
+import { getCompanyRecord } from '../../db/company-records.ts';
+import type { Tables } from '../../db/database.ts';
 import { allocateNumber } from '../../db/number-sequences.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { createFieldError } from '../../http/api-error.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { getCompany } from '../company/company.queries.ts';
 import { addLoads, changeLoads } from '../loads/load-changes.ts';
 import { listLoadRows } from '../loads/loads.queries.ts';
 import { listTrucks } from '../trucks/trucks.service.ts';
-import { lockOrder } from './order-access.ts';
 import { publishOrderUpdate } from './order-events.ts';
+import { notifyOrderCancelled } from './order-notifications.ts';
 import {
-  assertCurrentVersion,
   assertFutureTime,
   assertLoadCountWithinLimit,
   assertOrderState,
+  assertValidEdit,
   assertValidReferences,
+  getPourPlan,
 } from './order-validation.ts';
-import { getOrder } from './orders.queries.ts';
+import { lockOrderAtVersion, storeNextVersion } from './order-versions.ts';
+import { findOrder, getOrder } from './orders.queries.ts';
+import { rescheduleOrder } from './rescheduling.service.ts';
 
-export async function createOrder(context: ServerContext, user: CurrentUser, input: OrderInput): Promise<Order> {
-  const company = await getCompany(context.db, user.company_id);
-  const load_size = input.load_size ?? findDefaultLoadSize(await listTrucks(context, user));
-  await assertValidReferences(context.db, company.id, input);
-  assertFutureTime(input.requested_at, context.clock.getNow());
-  assertLoadCountWithinLimit(input.volume, load_size);
+type DraftValues = Pick<Insertable<Tables['orders']>, OrderField | 'id'>;
 
+function insertDraft(context: ServerContext, user: CurrentUser, values: DraftValues): Promise<Order> {
   return runTransaction(context, async (transaction) => {
+    const number = await allocateNumber(transaction, user, 'order');
     const order = await transaction.db
       .insertInto('orders')
-      .values({
-        ...input,
-        company_id: company.id,
-        number: await allocateNumber(transaction, user, 'order'),
-        load_size,
-        conflict_window_minutes: input.conflict_window_minutes ?? company.conflict_window_minutes,
-        created_by: user.id,
-        created_at: transaction.now,
-      })
+      .values({ ...values, company_id: user.company_id, number, created_by: user.id, created_at: transaction.now })
       .returningAll()
       .executeTakeFirstOrThrow();
     publishOrderUpdate(transaction, order);
@@ -49,56 +43,93 @@ export async function createOrder(context: ServerContext, user: CurrentUser, inp
   });
 }
 
+/** Repeating an `id` returns that order as it is now, so a retry after a lost response creates no second order. */
+export async function createOrder(context: ServerContext, user: CurrentUser, input: NewOrder): Promise<Order> {
+  const existingOrder = input.id && (await findOrder(context.db, user, input.id));
+  if (existingOrder) return existingOrder;
+
+  const company = await getCompany(context.db, user.company_id);
+  const load_size = input.load_size ?? findDefaultLoadSize(await listTrucks(context, user));
+  const conflict_window_minutes = input.conflict_window_minutes ?? company.conflict_window_minutes;
+  await assertValidReferences(context.db, company.id, input);
+  assertFutureTime('requested_at', input.requested_at, context.clock.getNow());
+  assertLoadCountWithinLimit(input.volume, load_size);
+  return insertDraft(context, user, { ...input, load_size, conflict_window_minutes });
+}
+
+/** Copies an order into a draft without a requested time. A deactivated reference is refused only on confirming. */
+export async function repeatOrder(context: ServerContext, user: CurrentUser, id: string): Promise<Order> {
+  const order = await getCompanyRecord(context.db, 'orders', { company_id: user.company_id, id });
+  return insertDraft(context, user, {
+    customer_id: order.customer_id,
+    site_id: order.site_id,
+    plant_id: order.plant_id,
+    mix_id: order.mix_id,
+    volume: order.volume,
+    pour_rate: order.pour_rate,
+    load_size: order.load_size,
+    conflict_window_minutes: order.conflict_window_minutes,
+    purchase_order: order.purchase_order,
+    notes: order.notes,
+  });
+}
+
 export function updateOrder(
   context: ServerContext,
   user: CurrentUser,
   id: string,
-  changes: OrderChanges,
+  { version, ...values }: OrderChanges,
 ): Promise<Order> {
   return runTransaction(context, async (transaction) => {
-    const storedOrder = await lockOrder(transaction.db, user.company_id, id);
-    assertCurrentVersion(storedOrder, changes.version);
-    assertOrderState(storedOrder, ['draft']);
-
-    const order = { ...storedOrder, ...changes, version: storedOrder.version + 1 };
-    await assertValidReferences(transaction.db, user.company_id, order, storedOrder);
-    if (order.requested_at !== storedOrder.requested_at) assertFutureTime(order.requested_at, transaction.now);
-    assertLoadCountWithinLimit(order.volume, order.load_size);
-
-    await updateCompanyRecord(transaction.db, 'orders', order, order);
-    publishOrderUpdate(transaction, order);
+    const order = await lockOrderAtVersion(transaction.db, user.company_id, id, version);
+    if (order.state === 'draft') {
+      await assertValidEdit(transaction, order, values);
+      await storeNextVersion(transaction, order, values);
+    } else {
+      await rescheduleOrder(transaction, user, order, { type: 'edit', values });
+    }
     return getOrder(transaction.db, user, id);
   });
 }
 
 /** Splits a draft into planned loads, which makes it confirmed. */
-export function confirmOrder(context: ServerContext, user: CurrentUser, id: string): Promise<Order> {
+export async function confirmOrder(
+  context: ServerContext,
+  user: CurrentUser,
+  id: string,
+  { version }: OrderVersion,
+): Promise<Order> {
+  const defaultLoadSize = findDefaultLoadSize(await listTrucks(context, user));
   return runTransaction(context, async (transaction) => {
-    const order = await lockOrder(transaction.db, user.company_id, id);
-    assertOrderState(order, ['draft']);
-    const { requested_at, load_size } = order;
-    if (!requested_at) throw createFieldError('requested_at', 'value_required', 'required to confirm the order');
-    if (!load_size) throw createFieldError('load_size', 'value_required', 'required to confirm the order');
+    const draft = await lockOrderAtVersion(transaction.db, user.company_id, id, version);
+    assertOrderState(draft, ['draft']);
+    await assertValidReferences(transaction.db, user.company_id, draft);
+    const plan = getPourPlan({ ...draft, load_size: draft.load_size ?? defaultLoadSize });
+    assertLoadCountWithinLimit(plan.volume, plan.load_size);
 
-    await addLoads(transaction, user, order, planLoads({ ...order, requested_at, load_size }));
-    await updateCompanyRecord(transaction.db, 'orders', order, { version: order.version + 1 });
+    const order = await storeNextVersion(transaction, draft, { load_size: plan.load_size });
+    await addLoads(transaction, user, order, planLoads(plan));
     return getOrder(transaction.db, user, id);
   });
 }
 
-export function cancelOrder(context: ServerContext, user: CurrentUser, id: string): Promise<Order> {
+export function cancelOrder(
+  context: ServerContext,
+  user: CurrentUser,
+  id: string,
+  { version }: OrderVersion,
+): Promise<Order> {
   return runTransaction(context, async (transaction) => {
-    const order = await lockOrder(transaction.db, user.company_id, id);
-    assertOrderState(order, ['draft', 'confirmed']);
+    const order = await lockOrderAtVersion(transaction.db, user.company_id, id, version);
+    assertOrderState(order, CANCELLABLE_ORDER_STATES);
 
-    const unstartedLoads = (await listLoadRows(transaction.db, order)).filter((load) => isLoadUnstarted(load.state));
-    await changeLoads(
-      transaction,
-      user,
-      order,
-      unstartedLoads.map((load) => ({ load, changes: { state: 'cancelled' } })),
-    );
-    await updateCompanyRecord(transaction.db, 'orders', order, { state: 'cancelled', version: order.version + 1 });
+    if (order.state === 'confirmed') {
+      const loads = listRemainingLoads(await listLoadRows(transaction.db, order));
+      const cancellations = loads.map((load) => ({ load, changes: { state: 'cancelled' as const } }));
+      await changeLoads(transaction, user, order, cancellations);
+      await notifyOrderCancelled(transaction, order);
+    }
+    await storeNextVersion(transaction, order, { state: 'cancelled' });
     return getOrder(transaction.db, user, id);
   });
 }

@@ -1,0 +1,63 @@
+import { isOrderFieldFixed, isPourChangeAllowed, listChangedFields } from '@pourpace/shared/rules/order-changes';
+import { listDispatchedLoads } from '@pourpace/shared/rules/order-volume';
+import { listRemainingLoads } from '@pourpace/shared/rules/reschedule';
+import { addMinutes } from '@pourpace/shared/rules/time';
+import { sumVolumes } from '@pourpace/shared/rules/volume';
+import type { OrderInput } from '@pourpace/shared/schemas/orders';
+import type { PourChange } from '@pourpace/shared/schemas/pour-changes';
+import type { LoadRow, OrderRow } from '../../db/tables/orders.ts';
+import type { Transaction } from '../../db/transaction.ts';
+import { ApiError, createFieldError, createInvalidStateError } from '../../http/api-error.ts';
+import { assertFutureTime, assertValidEdit, getPourPlan } from './order-validation.ts';
+
+function assertFixedFieldsUnchanged(order: OrderRow, values: Partial<OrderInput>): void {
+  const field = listChangedFields(order, values).find((name) => isOrderFieldFixed(order.state, name));
+  if (!field) return;
+  const message = `cannot change while order ${order.number} is ${order.state}`;
+  throw new ApiError('invalid_state', `${field}: ${message}`, {
+    reason: 'order_started',
+    fields: [{ field, message }],
+  });
+}
+
+function assertVolumeCoversDispatchedLoads(volume: string, loads: LoadRow[]): void {
+  const dispatchedVolume = sumVolumes(listDispatchedLoads(loads));
+  if (dispatchedVolume.greaterThan(volume)) {
+    throw createFieldError(
+      'volume',
+      'volume_below_dispatched',
+      `${volume} is below the ${dispatchedVolume.toFixed(2)} of the active and delivered loads`,
+    );
+  }
+}
+
+/** Loads that are already overdue may move later by any amount, even if they are then still overdue. */
+function assertValidMove(minutes: number, loads: LoadRow[], now: string): void {
+  if (minutes === 0) throw createFieldError('minutes', 'value_required', 'expected a value other than 0');
+  const movesIntoPast = listRemainingLoads(loads).some((load) => addMinutes(load.scheduled_at, minutes) <= now);
+  if (minutes < 0 && movesIntoPast) {
+    throw createFieldError('minutes', 'move_into_past', `${minutes} moves the next load to before ${now}`);
+  }
+}
+
+export async function assertValidPourChange(
+  transaction: Transaction,
+  order: OrderRow,
+  loads: LoadRow[],
+  change: PourChange,
+): Promise<void> {
+  if (!isPourChangeAllowed(change.type, order, loads)) {
+    throw createInvalidStateError(
+      'order_state_changed',
+      `type ${change.type} does not apply to the loads of order ${order.number} (${order.state}, on_hold ${order.on_hold})`,
+    );
+  }
+  if (change.type === 'move') assertValidMove(change.minutes, loads, transaction.now);
+  if (change.type === 'resume') assertFutureTime('next_arrival_at', change.next_arrival_at, transaction.now);
+  if (change.type === 'edit') {
+    const { volume } = getPourPlan({ ...order, ...change.values });
+    assertFixedFieldsUnchanged(order, change.values);
+    if (volume !== order.volume) assertVolumeCoversDispatchedLoads(volume, loads);
+    await assertValidEdit(transaction, order, change.values);
+  }
+}
