@@ -24,5 +24,7 @@ export function startJobWorker(context: ServerContext): Promise<Runner> {
     noHandleSignals: true,
     crontab: CRONTAB,
     taskList,
+    // Only with batching does `stop` wait until the outcome of each finished job is stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }

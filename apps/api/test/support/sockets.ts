@@ -2,6 +2,9 @@ import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 import { getUserRoom } from '../../src/realtime/rooms.ts';
 
+/** The Socket.IO adapter and the job worker each hold one. */
+const LISTENING_CONNECTION_COUNT = 2;
+
 /** Connects as `user` and records every event until the test ends. */
 export async function connectSocket(user) {
   const socket = io(user.url, { transports: ['websocket'], auth: { token: user.access_token }, reconnection: false });
@@ -17,6 +20,12 @@ export async function connectSocket(user) {
       vi.waitUntil(() => events.find((event) => event.name === name)?.payload, { timeout: 10_000 }),
     /** Every event published to this socket so far. A sentinel event proves that none is still in transit. */
     async flushEvents(server) {
+      // The adapter publishes each event on its own connection, so a later one can overtake an unfinished one.
+      const { pool } = server.context;
+      await vi.waitUntil(
+        () => pool.totalCount - pool.idleCount <= LISTENING_CONNECTION_COUNT && pool.waitingCount === 0,
+        { timeout: 10_000, interval: 5 },
+      );
       const sentinelReceived = new Promise((resolve) => socket.once('sentinel', resolve));
       server.context.realtime.publishEvent([getUserRoom(user.id)], 'sentinel', {});
       await sentinelReceived;

@@ -19,6 +19,8 @@ interface ReasonSheetProps {
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onConfirm(reason: string): Promise<unknown>;
   onClose(): void;
+  /** Further controls, shown above the reasons. */
+  children?: ReactNode;
 }
 
 /** Confirms an action that needs a reason. */
@@ -27,6 +29,7 @@ export function ReasonSheet({
   confirmLabel,
   destructive,
   onConfirm,
+  children,
   ...sheetProps
 }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -52,6 +55,7 @@ export function ReasonSheet({
         </>
       }
     >
+      {children}
       <ChipGroup>
         {commonReasons.map((reason) => (
           <Chip
