@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'com.pourpace.app';
 const BACKGROUND_COLOR = '#0E1013';
 const ACCENT_COLOR = '#FF8534';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
 const LOCATION_PURPOSE =
   'Pourpace confirms your arrival at the plant and the site, and shows dispatch and the customer where your truck is during a trip.';
 
@@ -35,7 +36,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT_COLOR }],
     [
       'expo-location',
       {
@@ -44,6 +45,7 @@ const config: ExpoConfig = {
         locationAlwaysPermission: LOCATION_PURPOSE,
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],

@@ -37,16 +37,51 @@
       }
       #device-controls {
         position: absolute;
-        top: 16px;
-        left: calc(50% + 235px);
+        z-index: 1;
+        top: 96px;
+        left: min(50% + 235px, 100% - 164px);
+        width: 140px;
+        padding: 12px;
+        border-radius: 8px;
+        background: #3a3e46;
+        font: 13px system-ui;
+      }
+      #device-controls summary {
+        cursor: pointer;
+      }
+      /* Closed, it fits within the app's 16-point screen margin. */
+      #device-controls:not([open]) {
+        left: min(50% + 235px, 100% - 16px);
+        width: 16px;
+        padding: 0;
+      }
+      #device-controls:not([open]) summary {
+        padding: 8px 0;
+        line-height: 16px;
+        writing-mode: vertical-rl;
+      }
+      #device-controls fieldset {
         display: grid;
-        gap: 8px;
-        font: 14px system-ui;
+        gap: 4px;
+        margin: 12px 0 0;
+        padding: 4px 0 0;
+        border: 0;
+      }
+      #device-controls button {
+        padding: 8px;
+        border: 0;
+        border-radius: 6px;
+        background: #22262d;
+        cursor: pointer;
+      }
+      #device-controls button[aria-pressed='true'] {
+        background: #ff8534;
+        color: #14100c;
       }
     </style>
   </head>
   <body>
     <div id="root"></div>
-    <aside id="device-controls"></aside>
+    <details id="device-controls"><summary>Device controls</summary></details>
   </body>
 </html>

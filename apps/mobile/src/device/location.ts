@@ -14,8 +14,22 @@ export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   /** Shows the system's prompt, if the system still allows one. */
   requestPermission(): Promise<LocationPermission>;
+  /** Whether location is switched on for the whole phone. */
+  hasServicesEnabled(): Promise<boolean>;
+  openPermissionSettings(): Promise<void>;
+  /** Opens the phone's location switch or, where an app cannot link to it, the closest settings page. */
+  openServiceSettings(): Promise<void>;
   /** The latest known position, if it is at most `maxAgeMs` old. */
   getRecentPosition(maxAgeMs: number): Promise<DevicePosition | null>;
   /** Waits for a new fix. It may never settle; `findPosition` adds the timeout. */
   getCurrentPosition(): Promise<DevicePosition>;
+  /** True from `startUpdates` until `stopUpdates`, also after the app is terminated. */
+  hasStartedUpdates(): Promise<boolean>;
+  /**
+   * Starts or restarts the delivery of positions to `Tracker.handlePositions`, also in the background. Android shows
+   * `notice` meanwhile. It rejects without the permission and, on Android, while the app is in the background.
+   */
+  startUpdates(notice: { title: string; body: string }): Promise<void>;
+  /** Rejects unless the updates are started. */
+  stopUpdates(): Promise<void>;
 }

@@ -1,7 +1,22 @@
+import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+import { colors } from '../../theme/theme';
 import type { DevicePosition, LocationPermission, LocationService } from '../location';
 
+export const LOCATION_TASK_NAME = 'trip-location';
 const KMH_PER_METER_PER_SECOND = 3.6;
+
+const UPDATE_OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.High,
+  // Both intervals are minimums, so any distance would silence a parked truck. `selectDuePositions` applies the rule.
+  timeInterval: 5000,
+  distanceInterval: 0,
+  // The native default is true, although the types say false.
+  pausesUpdatesAutomatically: false,
+  activityType: Location.ActivityType.AutomotiveNavigation,
+  showsBackgroundLocationIndicator: true,
+};
 
 /** iOS reports an unknown speed, heading or accuracy as a negative number. */
 function roundKnownValue(value: number | null, factor = 1): number | null {
@@ -28,6 +43,12 @@ function convertPermission({ granted, status, android, ios }: Location.LocationP
 export const expoLocation: LocationService = {
   getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
+  hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
+  openPermissionSettings: () => Linking.openSettings(),
+  openServiceSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
   async getRecentPosition(maxAgeMs) {
     const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
     return location && convertPosition(location);
@@ -36,4 +57,12 @@ export const expoLocation: LocationService = {
     const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
     return convertPosition(await Location.getCurrentPositionAsync(options));
   },
+  hasStartedUpdates: () => Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME),
+  // With a foreground service, the foreground permission is sufficient for updates in the background.
+  startUpdates: ({ title, body }) =>
+    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+      ...UPDATE_OPTIONS,
+      foregroundService: { notificationTitle: title, notificationBody: body, notificationColor: colors.accent },
+    }),
+  stopUpdates: () => Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME),
 };

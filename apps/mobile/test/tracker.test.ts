@@ -1,0 +1,282 @@
+// These tests mount no React tree: they call the tracker as the background location task does.
+import { isPositionStale } from '@pourpace/shared/rules/staleness';
+import { addMinutes } from '@pourpace/shared/rules/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
+import { advanceLoad, createAssignedLoad, fetchTrip, postStep } from '../../api/test/support/order-builders.ts';
+import { fetchMarkers, TRIP_ENDINGS } from '../../api/test/support/position-builders.ts';
+import { enqueueRejection, enqueueStep } from '../src/offline/trip-writes';
+import { listSessionTrips } from '../src/tracking/session-trips';
+import { api } from './support/api';
+import { buildDevicePosition } from './support/fakes/location';
+import { createPhone } from './support/phone';
+
+const ROAD = { lat: 53.49, lng: -2.26 };
+
+function getMinutesAgo(minutes) {
+  return addMinutes(new Date().toISOString(), -minutes);
+}
+
+/** A signed-in driver whose load started an hour ago and is at `statusName`, or has not started without one. */
+async function createDriverPhone(statusName) {
+  const fixture = await createCompanyFixture(api);
+  const load = await createAssignedLoad(fixture);
+  if (statusName) {
+    await postStep(fixture, load, 'Arrival at plant', { at: getMinutesAgo(60) });
+    await advanceLoad(fixture, load, statusName);
+  }
+  const phone = await createPhone(fixture.driver);
+  await phone.getSession().tripCache.refreshTrips();
+  await phone.runtime.tracker.syncSharing();
+  return { fixture, load, phone, location: phone.device.location };
+}
+
+function deliverPosition(phone, values = {}) {
+  return phone.runtime.tracker.handlePositions([buildDevicePosition({ ...ROAD, ...values })]);
+}
+
+function enqueueNextStep(phone, attempt = {}) {
+  const [trip] = listSessionTrips(phone.getSession());
+  const defaults = { status: trip.nextStatus, at: getMinutesAgo(0), position: null, isOverrideRequested: false };
+  return enqueueStep(phone.getSession().queue, trip, { ...defaults, ...attempt });
+}
+
+function enqueueLoadRejection(phone) {
+  const [trip] = listSessionTrips(phone.getSession());
+  return enqueueRejection(phone.getSession().queue, trip, 'Wrong mix');
+}
+
+/** Returns a function that lists the positions of each batch sent from now on. */
+function recordBatches(phone) {
+  const { mock } = jest.spyOn(phone.getSession().api, 'sendRequest');
+  return () => mock.calls.filter(([{ url }]) => url === '/positions').map(([{ data }]) => data.positions);
+}
+
+function listShownTitles(phone, pattern) {
+  const { calls } = phone.device.notifications.showNotification.mock;
+  return calls.map(([{ title }]) => title).filter((title) => pattern.test(title));
+}
+
+describe('after a background launch', () => {
+  it('uploads a position with the stored session', async () => {
+    const { fixture, load, phone } = await createDriverPhone('Departure');
+    phone.killApp();
+
+    await deliverPosition(phone);
+
+    expect(await fetchMarkers(fixture.dispatcher)).toMatchObject([{ load_id: load.id, ...ROAD }]);
+  });
+
+  it('syncs the offline queue', async () => {
+    const { fixture, load, phone } = await createDriverPhone('Loading');
+    phone.network.goOffline();
+    await enqueueNextStep(phone);
+    await phone.getSession().queue.syncItems();
+    phone.killApp();
+    phone.network.goOnline();
+
+    await deliverPosition(phone);
+
+    expect((await fetchTrip(fixture, load)).status_name).toBe('Departure');
+  });
+
+  it('does not report "Location off" although Android refuses to start again', async () => {
+    const { fixture, load, phone, location } = await createDriverPhone('Departure');
+    phone.killApp();
+    location.isAppInForeground = false;
+
+    await deliverPosition(phone);
+
+    expect((await fetchTrip(fixture, load)).location_off).toBe(false);
+  });
+
+  it('keeps the updates running when the keychain cannot be read', async () => {
+    const { phone, location } = await createDriverPhone('Departure');
+    phone.killApp();
+    phone.device.credentials.readCredentials.mockRejectedValueOnce(new Error('The keychain is locked'));
+
+    await deliverPosition(phone);
+
+    expect(location.isUpdating).toBe(true);
+  });
+
+  it('stops updates that resumed without an active load', async () => {
+    const { phone, location } = await createDriverPhone('Delivered');
+    phone.killApp();
+    location.isUpdating = true;
+
+    await deliverPosition(phone);
+
+    expect(location.isUpdating).toBe(false);
+  });
+});
+
+describe('uploading', () => {
+  it('keeps a truck that is parked for 20 minutes from going stale', async () => {
+    const { fixture, phone } = await createDriverPhone('Pouring');
+    const staleTimes = [];
+
+    for (let secondsAgo = 20 * 60; secondsAgo >= 0; secondsAgo -= 5) {
+      const at = getMinutesAgo(secondsAgo / 60);
+      await deliverPosition(phone, { ...fixture.site, at });
+      const [marker] = await fetchMarkers(fixture.dispatcher);
+      if (isPositionStale(marker.at, at)) staleTimes.push(at);
+    }
+
+    expect(staleTimes).toEqual([]);
+  });
+
+  it('sends a position once when task invocations overlap', async () => {
+    const { phone } = await createDriverPhone('Departure');
+    const listBatches = recordBatches(phone);
+
+    await Promise.all([2, 1, 1, 0].map((minutes) => deliverPosition(phone, { at: getMinutesAgo(minutes) })));
+
+    expect(listBatches().flat()).toHaveLength(3);
+  });
+
+  it('sends the newest position first on reconnect, then the backlog', async () => {
+    const { phone } = await createDriverPhone('Departure');
+    const positions = Array.from({ length: 150 }, (_, index) =>
+      buildDevicePosition({ ...ROAD, at: getMinutesAgo(40 - index / 4) }),
+    );
+    phone.network.goOffline();
+    await phone.runtime.tracker.handlePositions(positions);
+    phone.network.goOnline();
+    const listBatches = recordBatches(phone);
+
+    await phone.runtime.tracker.syncSharing();
+
+    expect(listBatches()).toEqual([positions.slice(100), positions.slice(0, 100)]);
+  });
+
+  it('keeps the positions when a captive portal answers', async () => {
+    const { fixture, phone } = await createDriverPhone('Departure');
+    phone.network.replaceResponses(/positions/, 200, '<html>Accept the terms</html>');
+    await deliverPosition(phone);
+    phone.network.goOnline();
+
+    await phone.runtime.tracker.syncSharing();
+
+    expect(await fetchMarkers(fixture.dispatcher)).toMatchObject([ROAD]);
+  });
+
+  it('discards a batch that the server refuses', async () => {
+    const { phone } = await createDriverPhone('Departure');
+    phone.network.replaceResponses(/positions/, 404, { error: { code: 'not_found', message: '', details: {} } });
+    await deliverPosition(phone);
+    const listBatches = recordBatches(phone);
+
+    await phone.runtime.tracker.syncSharing();
+
+    expect(listBatches()).toEqual([]);
+  });
+
+  it("uploads a position that the phone's storage has no room for", async () => {
+    const { fixture, phone } = await createDriverPhone('Departure');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await deliverPosition(phone);
+
+    expect(await fetchMarkers(fixture.dispatcher)).toMatchObject([ROAD]);
+  });
+
+  it('holds the positions until the dispatcher accepts the first step', async () => {
+    const { fixture, load, phone } = await createDriverPhone();
+    await enqueueNextStep(phone, { position: buildDevicePosition(ROAD), isOverrideRequested: true });
+    await deliverPosition(phone, { lat: 53.5 });
+    const { events } = await fetchTrip(fixture, load);
+    await fixture.dispatcher.post(`/status-events/${events[0].id}/override`, { reason: 'The pin is wrong' });
+    const listBatches = recordBatches(phone);
+
+    await deliverPosition(phone, { lat: 53.48 });
+
+    await waitFor(() => expect(listBatches().flat()).toMatchObject([{ lat: 53.5 }, { lat: 53.48 }]));
+  });
+
+  it('shows a notification from the upload responses once', async () => {
+    const { fixture, load, phone } = await createDriverPhone('Departure');
+    const { events } = await fetchTrip(fixture, load);
+    await fixture.dispatcher.post(`/status-events/${events.at(-1).id}/revert`, { reason: 'Still loading' });
+
+    await deliverPosition(phone, { at: getMinutesAgo(1) });
+    await deliverPosition(phone);
+
+    expect(listShownTitles(phone, /taken back/)).toEqual(['“Departure” was taken back']);
+  });
+});
+
+describe('starting and stopping', () => {
+  it('shares nothing before the first step', async () => {
+    const { location } = await createDriverPhone();
+
+    expect(location.startUpdates).not.toHaveBeenCalled();
+  });
+
+  it('starts at a first step that is made offline', async () => {
+    const { phone, location } = await createDriverPhone();
+    phone.network.goOffline();
+
+    await enqueueNextStep(phone);
+
+    await waitFor(() => expect(location.isUpdating).toBe(true));
+  });
+
+  it.each([
+    ['delivery', enqueueNextStep],
+    ['rejection', enqueueLoadRejection],
+    ['sign-out', (phone) => phone.runtime.auth.signOut()],
+  ])("stops at the driver's own %s, even offline", async (_ending, endTrip) => {
+    const { phone, location } = await createDriverPhone('Pouring');
+    phone.network.goOffline();
+
+    await endTrip(phone);
+
+    await waitFor(() => expect(location.isUpdating).toBe(false));
+  });
+
+  it.each(Object.entries(TRIP_ENDINGS))(
+    'stops at the first upload after %s on the server',
+    async (_ending, endTrip) => {
+      const { fixture, load, phone, location } = await createDriverPhone('Departure');
+      await endTrip(fixture, load);
+
+      await deliverPosition(phone);
+
+      await waitFor(() => expect(location.isUpdating).toBe(false));
+    },
+  );
+});
+
+describe('the arrival prompt', () => {
+  it('is shown once, also across a restart', async () => {
+    const { fixture, phone } = await createDriverPhone('Departure');
+
+    await deliverPosition(phone, fixture.site);
+    phone.killApp();
+    await deliverPosition(phone, fixture.site);
+
+    expect(listShownTitles(phone, /reached/)).toEqual(['You have reached Harbor Tower']);
+  });
+
+  it('does not advance the status', async () => {
+    const { fixture, load, phone } = await createDriverPhone('Departure');
+
+    await deliverPosition(phone, fixture.site);
+
+    expect((await fetchTrip(fixture, load)).status_name).toBe('Departure');
+  });
+
+  it.each([
+    ['outside the geofence', 'Departure', () => ROAD],
+    ['for an inaccurate position', 'Departure', ({ site }) => ({ ...site, accuracy_m: 2000 })],
+    ['when the next status requires no geofence', 'On site', ({ site }) => site],
+  ])('is not shown %s', async (_description, statusName, getPosition) => {
+    const { fixture, phone } = await createDriverPhone(statusName);
+
+    await deliverPosition(phone, getPosition(fixture));
+
+    expect(listShownTitles(phone, /reached/)).toEqual([]);
+  });
+});
