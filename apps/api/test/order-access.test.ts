@@ -83,9 +83,12 @@ describe('read-only roles', async () => {
   };
 
   describe.each(Object.keys(users))('%s', (role) => {
-    it.each([{ method: 'post', path: '/orders' }, ...WRITE_REQUESTS])('gets 403 from $method $path', async (request) => {
-      expect((await sendRequest(users[role], pour.order, request)).status).toBe(403);
-    });
+    it.each([{ method: 'post', path: '/orders' }, ...WRITE_REQUESTS])(
+      'gets 403 from $method $path',
+      async (request) => {
+        expect((await sendRequest(users[role], pour.order, request)).status).toBe(403);
+      },
+    );
   });
 });
 

@@ -44,7 +44,11 @@ async function createScenario() {
   const pour = await createPour(server, { volume: '45', pour_rate: '8' });
   const { admin } = pour;
   const plants = [pour.plant, await getBody(admin.post('/plants', { name: 'South Plant', lat: 53.41, lng: -2.17 }))];
-  const trucks = [pour.truck, await createTruck(admin, { capacity: '10' }), await createTruck(admin, { capacity: '9' })];
+  const trucks = [
+    pour.truck,
+    await createTruck(admin, { capacity: '10' }),
+    await createTruck(admin, { capacity: '9' }),
+  ];
   const drivers = [pour.driver, await createUser(admin, 'driver'), await createUser(admin, 'driver')];
   const otherLoad = await createAssignedLoad({ ...pour, driver: drivers[2] }, { requested_at: getTomorrowAt('13:00') });
   return { ...pour, plants, trucks, drivers, otherOrder: { id: otherLoad.order_id } };

@@ -50,7 +50,11 @@ export async function getOrder(db: Database, user: CurrentUser, id: string): Pro
 /** The condition reads only columns of `orders`, so PostgreSQL applies it before the joins. */
 function matchOrderSearch(db: Database, companyId: string, search: string): Expression<SqlBool> {
   const selectMatchingIds = (table: 'customers' | 'sites'): Expression<unknown> =>
-    db.selectFrom(table).select('id').where('company_id', '=', companyId).where(matchSearch(['name'], search));
+    db
+      .selectFrom(table)
+      .select('id')
+      .where('company_id', '=', companyId)
+      .where(matchSearch(['name'], search));
   return sql`(
     orders.search_text like lower(${createSearchPattern(search)})
     or orders.customer_id in ${selectMatchingIds('customers')}
