@@ -27,14 +27,16 @@ export function CustomerLoadRow({ load, fleetLoad }: CustomerLoadRowProps): Reac
   const { icon, color } = getLoadAppearance(load);
   const timeField = STEP_TIME_FIELDS.find((field) => load[field]) ?? 'scheduled_at';
   const time = formatTime(load[timeField] ?? load.scheduled_at);
+  const hasTicket = hasTripStarted(load.state);
+  const ticketText = hasTicket && t('customerOrders.ticket', { number: load.ticket_no ?? '' });
   return (
     <ListRow
       icon={icon}
       iconColor={color}
       title={joinDetails(t('customerOrders.load', { seq: load.seq }), formatVolume(load.volume))}
-      subtitle={joinDetails(t(`customerOrders.loadTimes.${timeField}`, { time }), load.rejection_reason)}
+      subtitle={joinDetails(t(`customerOrders.loadTimes.${timeField}`, { time }), load.rejection_reason ?? ticketText)}
       trailing={<LoadBadge load={load} />}
-      onPress={hasTripStarted(load.state) ? () => navigation.navigate('Ticket', { loadId: load.id }) : undefined}
+      onPress={hasTicket ? () => navigation.navigate('Ticket', { loadId: load.id }) : undefined}
     >
       {fleetLoad && (
         <Column gap="sm">

@@ -13,6 +13,7 @@ import { FleetFilters, matchesFleetFilter, type FleetFilter } from './FleetFilte
 import { FleetList } from './FleetList';
 import { FleetMap } from './FleetMap';
 import { TruckSheet } from './TruckSheet';
+import { UnlocatedTrucksNotice } from './UnlocatedTrucksNotice';
 
 const NO_FILTER: FleetFilter = { group: 'all' };
 
@@ -22,11 +23,19 @@ interface FleetViewProps {
   selectedLoadId: string | undefined;
   /** It must be a stable function. */
   onSelect(loadId: string | undefined): void;
+  onShowList(): void;
   onRefresh(): Promise<unknown>;
 }
 
 /** The filters, the matching trucks as a map or a list, and the selected truck's sheet. */
-export function FleetView({ fleet, showsMap, selectedLoadId, onSelect, onRefresh }: FleetViewProps): ReactNode {
+export function FleetView({
+  fleet,
+  showsMap,
+  selectedLoadId,
+  onSelect,
+  onShowList,
+  onRefresh,
+}: FleetViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -41,6 +50,10 @@ export function FleetView({ fleet, showsMap, selectedLoadId, onSelect, onRefresh
   const changeFilter = (newFilter: FleetFilter): void => {
     setFilter(newFilter);
     onSelect(undefined);
+  };
+  const listUnlocatedTrucks = (): void => {
+    changeFilter({ ...filter, group: 'no_signal' });
+    onShowList();
   };
   const noTrips: EmptyStateProps = {
     icon: 'navigate-outline',
@@ -59,6 +72,7 @@ export function FleetView({ fleet, showsMap, selectedLoadId, onSelect, onRefresh
   return (
     <>
       <FleetFilters filter={filter} plants={activePlants} onChange={changeFilter} />
+      {showsMap && !selectedLoad && <UnlocatedTrucksNotice loads={loads} onPress={listUnlocatedTrucks} />}
       <Column fill style={showsMap && styles.mapArea}>
         {showsMap ? (
           <FleetMap

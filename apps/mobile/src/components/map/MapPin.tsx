@@ -38,7 +38,8 @@ export function MapPin({
 }: MapPinProps): ReactNode {
   return (
     <View collapsable={false} style={[styles.pin, captionAbove && styles.reversed]}>
-      <View style={[styles.disc, { backgroundColor: color }, selected && styles.selected, dimmed && styles.dimmed]}>
+      <View style={[styles.disc, { backgroundColor: color }, selected && styles.selected]}>
+        {dimmed && <View style={[StyleSheet.absoluteFill, styles.dimmingLayer]} />}
         <View style={{ transform: [{ rotate: `${iconRotation}deg` }] }}>
           <Icon name={icon} size={16} color={colors.textOnAccent} />
         </View>
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
   },
   selected: { borderColor: colors.text },
-  dimmed: { opacity: 0.55 },
+  dimmingLayer: { borderRadius: radii.pill, backgroundColor: applyOpacity(colors.background, 0.4) },
   caption: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,

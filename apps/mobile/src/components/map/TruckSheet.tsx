@@ -39,6 +39,8 @@ function SignalText({ truck }: { truck: LiveTruck }): ReactNode {
 
 function TruckHeading({ load, truck, onClose }: TruckProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const schedule = { seq: load.seq, lastSeq: load.last_seq, time: formatTime(load.scheduled_at) };
   return (
     <Column>
       <Row>
@@ -55,7 +57,7 @@ function TruckHeading({ load, truck, onClose }: TruckProps & { onClose(): void }
         />
       </Row>
       <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
-        {joinDetails(t('tracking.loadNumber', { seq: load.seq, lastSeq: load.last_seq }), load.site.name)}
+        {joinDetails(t('tracking.loadSchedule', schedule), load.site.name)}
       </AppText>
       <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
         <SignalText truck={truck} /> · {load.driver_name}

@@ -8,9 +8,10 @@ import MapView, {
   Polyline,
   PROVIDER_GOOGLE,
   type LatLng,
+  type MapMarker,
   type MapStyleElement,
 } from 'react-native-maps';
-import { getEnclosingRegion } from '../../components/map/map-region';
+import { getEnclosingRegion, type MapRegion } from '../../components/map/map-region';
 import { getPinAnchor, MapPin } from '../../components/map/MapPin';
 import { colors } from '../../theme/theme';
 import type { MapCircleProps, MapLineProps, MapMarkerProps, MapService, MapViewProps } from '../map';
@@ -36,10 +37,16 @@ function toLatLng({ lat, lng }: Coordinates): LatLng {
 function GoogleMapView({ ref, label, initialCoordinates, onPress, children }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => getEnclosingRegion(initialCoordinates));
+  const [fittedRegion, setFittedRegion] = useState<MapRegion>();
+  const [isReady, setIsReady] = useState(false);
   useImperativeHandle(ref, () => ({
     // The library's own fitToCoordinates zooms in without a limit on a single coordinate.
-    fitToCoordinates: (coordinates) => mapRef.current?.animateToRegion(getEnclosingRegion(coordinates)),
+    fitToCoordinates: (coordinates) => setFittedRegion(getEnclosingRegion(coordinates)),
   }));
+  useEffect(() => {
+    // The native view ignores a camera command that arrives before it is ready.
+    if (isReady && fittedRegion) mapRef.current?.animateToRegion(fittedRegion);
+  }, [isReady, fittedRegion]);
   return (
     <MapView
       ref={mapRef}
@@ -52,6 +59,7 @@ function GoogleMapView({ ref, label, initialCoordinates, onPress, children }: Ma
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent: { coordinate } }) => onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })}
       style={{ flex: 1 }}
     >
@@ -62,14 +70,20 @@ function GoogleMapView({ ref, label, initialCoordinates, onPress, children }: Ma
 
 /** `tracksViewChanges` redraws the marker's bitmap on every frame, so it is set only briefly after `pin` changes. */
 function GoogleMarker({ coordinates, pin, label, zIndex, onPress }: MapMarkerProps): ReactNode {
+  const markerRef = useRef<MapMarker>(null);
   const pinKey = JSON.stringify(pin);
   const [drawnPinKey, setDrawnPinKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnPinKey(pinKey), PIN_REDRAW_DURATION_MS);
+    const timer = setTimeout(() => {
+      // Android tracks only layout changes, so it misses a new colour or heading.
+      if (Platform.OS === 'android') markerRef.current?.redraw();
+      setDrawnPinKey(pinKey);
+    }, PIN_REDRAW_DURATION_MS);
     return () => clearTimeout(timer);
   }, [pinKey]);
   return (
     <Marker
+      ref={markerRef}
       accessibilityLabel={label}
       coordinate={toLatLng(coordinates)}
       anchor={getPinAnchor(pin)}

@@ -31,6 +31,8 @@ export const customerOrders = {
   onTheWay: 'On the way',
   ordered: 'Ordered',
   load: 'Load {{seq}}',
+  ticket: 'Ticket\u00A0{{number}}',
+  showAllLoads: 'Show all {{count}} loads',
   loadTimes: {
     finished_at: 'Finished {{time}}',
     pour_started_at: 'Pouring since {{time}}',

@@ -22,6 +22,8 @@ export const tracking = {
   noMatches: 'No trucks match this filter',
   noMatchesHint: 'Clear it to see every truck on a trip.',
   showAll: 'Show all trucks',
+  unlocatedCount_one: '{{count}} truck is not on the map',
+  unlocatedCount_other: '{{count}} trucks are not on the map',
   signals: {
     live: 'Live',
     stale: 'Last seen {{age}} ago',
@@ -30,7 +32,7 @@ export const tracking = {
   },
   ago: '{{age}} ago',
   updatedSecondsAgo: 'Updated {{seconds}} s ago',
-  loadNumber: 'Load {{seq}} of {{lastSeq}}',
+  loadSchedule: 'Load {{seq}} of {{lastSeq}} · due {{time}}',
   arrivals: {
     arrived: 'Arrived',
     estimate: 'Arrives',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCertificates } from '../../components/certificates/OrderCertificates';
-import { CustomerLoadRow } from '../../components/customer/CustomerLoadRow';
+import { CustomerLoads } from '../../components/customer/CustomerLoads';
 import { DeliveryCard } from '../../components/customer/DeliveryCard';
 import { OrderDetails } from '../../components/customer/OrderDetails';
 import { OrderMap } from '../../components/customer/OrderMap';
@@ -64,9 +64,7 @@ export function CustomerOrderScreen({ route, navigation }: RouteProps<'CustomerO
                 />
               )}
               <DeliveryCard order={order} loads={loads} fleet={fleet} />
-              {loads.map((load) => (
-                <CustomerLoadRow key={load.id} load={load} fleetLoad={fleet.find(({ id }) => id === load.id)} />
-              ))}
+              <CustomerLoads loads={loads} fleet={fleet} />
               <OrderCertificates orderId={orderId} />
               <OrderDetails order={order} />
             </ScrollBody>

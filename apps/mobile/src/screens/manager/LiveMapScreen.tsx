@@ -45,6 +45,7 @@ export function LiveMapScreen({ route, navigation }: RouteProps<'LiveMap'>): Rea
               showsMap={showsMap}
               selectedLoadId={route.params?.loadId}
               onSelect={selectLoad}
+              onShowList={() => setShowsMap(false)}
               onRefresh={fleetQuery.refetch}
             />
           )}
