@@ -1,10 +1,40 @@
-import type { User } from '@pourpace/shared/schemas/users';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchUsers } from '../services/users.service';
+import type { AccountCodePurpose } from '@pourpace/shared/schemas/auth';
+import type { InvitedUser, User, UserChanges, UserInvitation } from '@pourpace/shared/schemas/users';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  deleteUser,
+  fetchUsers,
+  inviteUser,
+  issueResetCode,
+  resendInvitation,
+  updateUser,
+} from '../services/users.service';
 import { useApi } from './use-session';
 
 /** Includes the deactivated ones. */
 export function useUsers(): UseQueryResult<User[]> {
   const api = useApi();
   return useQuery({ queryKey: ['users'], queryFn: () => fetchUsers(api) });
+}
+
+export function useInviteUser(): UseMutationResult<InvitedUser, Error, UserInvitation> {
+  const api = useApi();
+  return useMutation({ mutationFn: (invitation) => inviteUser(api, invitation) });
+}
+
+export function useUpdateUser(id: string): UseMutationResult<User, Error, UserChanges> {
+  const api = useApi();
+  return useMutation({ mutationFn: (changes) => updateUser(api, id, changes) });
+}
+
+export function useDeleteUser(id: string): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  return useMutation({ mutationFn: () => deleteUser(api, id) });
+}
+
+export function useIssueAccountCode(id: string): UseMutationResult<string, Error, AccountCodePurpose> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (purpose) => (purpose === 'invitation' ? resendInvitation(api, id) : issueResetCode(api, id)),
+  });
 }

@@ -10,10 +10,10 @@ import { useSessionSync } from '../hooks/use-session-sync';
 import { FailureScreen } from '../screens/common/CrashBoundary';
 import type { AuthState } from '../session/auth-manager';
 import { colors } from '../theme/theme';
-import { linking } from './linking';
+import { signedOutLinking } from './linking';
 import { MainNavigator } from './MainNavigator';
 import type { AppRoutes, ScreenComponents } from './routes';
-import { companySetupScreens, signedOutScreens } from './routes/accounts.routes';
+import { accessLostScreens, companySetupScreens, signedOutScreens } from './routes/accounts.routes';
 import { signedInScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -25,6 +25,7 @@ const navigationTheme: Theme = {
 
 /** The screens that `auth` allows. The first is the initial one. */
 function selectScreens(auth: AuthState): Partial<ScreenComponents<AppRoutes>> {
+  if (auth.status === 'signed_out' && auth.cause === 'no_company_access') return accessLostScreens;
   if (auth.status !== 'signed_in') return signedOutScreens;
   return auth.profile.company ? { Main: MainNavigator, ...signedInScreens } : companySetupScreens;
 }
@@ -47,7 +48,10 @@ export function RootNavigator(): ReactNode {
   const navigationKey = auth.status === 'signed_in' ? auth.profile.role : auth.status;
   return (
     <AuthStateContext value={auth}>
-      <NavigationContainer theme={navigationTheme} linking={linking}>
+      <NavigationContainer
+        theme={navigationTheme}
+        linking={auth.status === 'signed_out' ? signedOutLinking : undefined}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(selectScreens(auth)).map(([name, component]) => (
             <Stack.Screen key={name} name={name} navigationKey={navigationKey} component={component as ComponentType} />

@@ -1,0 +1,90 @@
+import { roleSchema, type Role, type User } from '@pourpace/shared/schemas/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/ui/Avatar';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { Icon } from '../../components/ui/Icon';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryList } from '../../components/ui/QueryList';
+import { Screen } from '../../components/ui/Screen';
+import { matchesSearch, SearchBar } from '../../components/ui/SearchBar';
+import { useUsers } from '../../hooks/use-users';
+import { joinDetails } from '../../i18n/formatter';
+import type { RouteProps } from '../../navigation/routes';
+import { colors, roleColors } from '../../theme/theme';
+
+function AccessIndicator({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  if (!user.active) return <Badge label={t('users.deactivated')} />;
+  if (!user.joined_at) return <Badge label={t('users.invited')} color={colors.warning} />;
+  return <Icon name="chevron-forward" color={colors.mutedText} />;
+}
+
+function UserRow({ user, onPress }: { user: User; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar name={user.name} color={user.active ? roleColors[user.role] : colors.mutedText} />}
+      title={user.name}
+      subtitle={joinDetails(t(`roles.${user.role}`), user.customer_name ?? user.email)}
+      trailing={<AccessIndicator user={user} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function RoleFilter({
+  selectedRole,
+  onSelect,
+}: {
+  selectedRole: Role | null;
+  onSelect(role: Role | null): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipBar>
+      <Chip label={t('users.allRoles')} selected={selectedRole === null} onPress={() => onSelect(null)} />
+      {roleSchema.options.map((role) => (
+        <Chip
+          key={role}
+          label={t(`users.roleGroups.${role}`)}
+          selected={role === selectedRole}
+          onPress={() => onSelect(role)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
+export function UsersScreen({ navigation }: RouteProps<'Users'>): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [role, setRole] = useState<Role | null>(null);
+  const { data: users, error, refetch } = useUsers();
+  const matchingUsers = users
+    ?.filter((user) => role === null || user.role === role)
+    .filter((user) => matchesSearch(search, user.name, user.email, user.customer_name ?? undefined));
+  return (
+    <Screen
+      title={t('users.title')}
+      subtitle={users && t('users.activeCount', { count: users.filter((user) => user.active).length })}
+      footer={<Button label={t('users.invite')} icon="person-add" onPress={() => navigation.navigate('InviteUser')} />}
+    >
+      <SearchBar placeholder={t('users.search')} onSearch={setSearch} />
+      <RoleFilter selectedRole={role} onSelect={setRole} />
+      <QueryList
+        query={{ data: matchingUsers, error, refetch }}
+        renderItem={(user) => (
+          <UserRow user={user} onPress={() => navigation.navigate('UserEditor', { userId: user.id })} />
+        )}
+        empty={
+          search
+            ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') }
+            : { icon: 'people-outline', title: t('users.emptyTitle'), message: t('users.emptyMessage') }
+        }
+      />
+    </Screen>
+  );
+}
