@@ -32,6 +32,14 @@ export function doWindowsOverlap(first: Period, second: Period): boolean {
   return first.scheduled_at < second.window_ends_at && second.scheduled_at < first.window_ends_at;
 }
 
+/** The shortest period that contains all of `windows`, which must not be empty. */
+export function getCoveringPeriod(windows: Period[]): { from: string; to: string } {
+  return {
+    from: windows.map((window) => window.scheduled_at).reduce((a, b) => (a < b ? a : b)),
+    to: windows.map((window) => window.window_ends_at).reduce((a, b) => (a > b ? a : b)),
+  };
+}
+
 /** The booking of another load that overlaps `window` on the same truck or, failing that, the same driver. */
 export function findConflict<Window extends LoadWindow>(
   window: ProposedWindow,

@@ -3,7 +3,7 @@ import { getDistanceMeters, ROAD_DISTANCE_FACTOR } from './distance.ts';
 import { addMinutes } from './time.ts';
 
 const LOADING_MINUTES = 10;
-const PLANNING_SPEED_KMH = 35;
+export const PLANNING_SPEED_KMH = 35;
 
 /** When loading must start at `plant` for a truck to reach `site` at `scheduledAt`. */
 export function getLoadingDueTime(scheduledAt: string, plant: Coordinates, site: Coordinates): string {

@@ -6,7 +6,7 @@ import type { CurrentUser } from '../auth/accounts.ts';
 import { listBookings } from '../loads/load-conflicts.ts';
 
 /** All of the company's trucks, by plate. A default driver who is no longer an active driver is omitted. */
-function listDispatchTrucks(db: Database, companyId: string): Promise<Truck[]> {
+export function listDispatchTrucks(db: Database, companyId: string): Promise<Truck[]> {
   return db
     .selectFrom('trucks')
     .leftJoin('users as drivers', (join) =>
