@@ -1,11 +1,11 @@
 import type { AssignableLoad } from '@pourpace/shared/schemas/dispatch';
+import type { Load } from '@pourpace/shared/schemas/loads';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAssignLoad, useUnassignLoad } from '../../hooks/use-dispatch';
 import { useFormatter } from '../../hooks/use-formatter';
 import { describeError } from '../../i18n/describe-error';
-import { joinDetails } from '../../i18n/formatter';
 import { colors } from '../../theme/theme';
 import { DateTimeField } from '../form/DateTimeField';
 import { FormError } from '../form/FormError';
@@ -15,8 +15,8 @@ import { ErrorState } from '../ui/EmptyState';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { showSuccess } from '../ui/Toast';
-import { buildDriverOptions, buildTruckOptions, describeAssignmentError } from './assignment-options';
+import { buildDriverOptions, buildTruckOptions } from './assignment-options';
+import { describeAssignmentError, describeLoad, showAssignmentResult } from './load-texts';
 import { useAssignmentForm, type AssignmentForm } from './use-assignment-form';
 
 function AssignmentFields({ form }: { form: AssignmentForm }): ReactNode {
@@ -78,20 +78,19 @@ export function AssignmentSheet({ load, onClose, children }: AssignmentSheetProp
   const assignMutation = useAssignLoad();
   const unassignMutation = useUnassignLoad();
 
+  const closeWithResult = (savedLoad: Load): void => {
+    onClose();
+    showAssignmentResult(savedLoad);
+  };
   const saveAssignment = form.createSubmitHandler(async (values) => {
     // An unchanged time is omitted, so that it cannot undo a move that another dispatcher has just made.
     const isTimeChanged = values.scheduled_at !== form.formState.defaultValues?.scheduled_at;
     const scheduled_at = isTimeChanged ? values.scheduled_at : undefined;
-    const { truck_plate } = await assignMutation.mutateAsync({ ...values, scheduled_at, loadId: load.id });
-    onClose();
-    showSuccess(t('board.assignment.assigned', { plate: truck_plate ?? '' }));
+    closeWithResult(await assignMutation.mutateAsync({ ...values, scheduled_at, loadId: load.id }));
   });
   const removeAssignment = (): void =>
     unassignMutation.mutate(load.id, {
-      onSuccess() {
-        onClose();
-        showSuccess(t('board.assignment.unassigned'));
-      },
+      onSuccess: closeWithResult,
       onError: (error) => form.setError('root', { message: describeError(error) }),
     });
 
@@ -122,12 +121,8 @@ export function AssignmentSheet({ load, onClose, children }: AssignmentSheetProp
       </Row>
     </>
   );
-  const subtitle = joinDetails(
-    t('board.loadReference', { number: load.order_number, seq: load.seq }),
-    formatter.formatVolume(load.volume),
-  );
   return (
-    <Sheet title={load.site_name} subtitle={subtitle} footer={footer} onClose={onClose}>
+    <Sheet title={load.site_name} subtitle={describeLoad(load, formatter)} footer={footer} onClose={onClose}>
       <AssignmentFields form={form} />
       {children}
     </Sheet>

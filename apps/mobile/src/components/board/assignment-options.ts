@@ -1,33 +1,19 @@
 import { findConflict, type Booking } from '@pourpace/shared/rules/conflicts';
 import { rankTrucks, type AssignmentError, type LoadDemand } from '@pourpace/shared/rules/truck-choice';
 import type { Availability } from '@pourpace/shared/schemas/dispatch';
-import type { Truck } from '@pourpace/shared/schemas/trucks';
 import { t } from 'i18next';
 import { joinDetails, type Formatter } from '../../i18n/formatter';
 import { colors } from '../../theme/theme';
 import type { Option } from '../ui/OptionSheet';
+import { describeAssignmentError, formatCapacity } from './load-texts';
 
-const FREE_APPEARANCE = { icon: 'checkmark', iconColor: colors.success } as const;
-const ERROR_APPEARANCES = {
+const APPEARANCES = {
+  free_truck: { icon: 'bus', iconColor: colors.success },
+  free_driver: { icon: 'person', iconColor: colors.success },
   driver_conflict: { icon: 'person', iconColor: colors.warning },
   truck_conflict: { icon: 'time', iconColor: colors.danger },
   capacity_exceeded: { icon: 'ban', iconColor: colors.mutedText },
 } as const;
-
-/** "8 m³" or "7.6 m³". */
-export function formatCapacity({ capacity }: Truck, { volumeUnit }: Formatter): string {
-  return `${Number(capacity)} ${volumeUnit}`;
-}
-
-export function describeAssignmentError(error: AssignmentError, formatter: Formatter): string {
-  if (error.code === 'capacity_exceeded') {
-    const { truck } = error;
-    return t('board.assignment.capacityExceeded', { plate: truck.plate, capacity: formatCapacity(truck, formatter) });
-  }
-  const { truck_plate, driver_name, order_number, window_ends_at } = error.booking;
-  const name = error.code === 'truck_conflict' ? truck_plate : driver_name;
-  return t('board.assignment.conflict', { name, number: order_number, time: formatter.formatTime(window_ends_at) });
-}
 
 function describeBooking({ order_number, window_ends_at }: Booking, { formatTime }: Formatter): string {
   return t('board.assignment.booked', { number: order_number, time: formatTime(window_ends_at) });
@@ -50,7 +36,7 @@ export function buildTruckOptions(load: LoadDemand, availability: Availability, 
       id: truck.id,
       label: truck.plate,
       description: joinDetails(formatCapacity(truck, formatter), status),
-      ...(error ? ERROR_APPEARANCES[error.code] : FREE_APPEARANCE),
+      ...APPEARANCES[error?.code ?? 'free_truck'],
     };
   });
 }
@@ -67,6 +53,6 @@ export function buildDriverOptions(load: LoadDemand, availability: Availability,
       id: driver.id,
       label: driver.name,
       description: conflict ? describeBooking(conflict.booking, formatter) : t('board.assignment.free'),
-      ...(conflict ? ERROR_APPEARANCES.driver_conflict : FREE_APPEARANCE),
+      ...APPEARANCES[conflict?.code ?? 'free_driver'],
     }));
 }
