@@ -1,14 +1,13 @@
-import { Decimal } from 'decimal.js';
 import type { Load } from '../schemas/loads.ts';
-import type { ChangedLoad, LoadEffects, LoadPlan, Unassignment } from '../schemas/pour-changes.ts';
+import type { ChangedLoad, LoadEffects, LoadPlan } from '../schemas/pour-changes.ts';
 import type { Truck } from '../schemas/trucks.ts';
-import { findConflict, type Booking } from './conflicts.ts';
+import type { Booking } from './conflicts.ts';
 import type { PlannedLoad } from './load-split.ts';
 import { listRemainingLoads } from './reschedule.ts';
 import { addMinutes } from './time.ts';
+import { findAssignmentError } from './truck-choice.ts';
 
 type StoredLoad = LoadPlan & Pick<Load, 'id' | 'seq' | 'state'>;
-type TruckCapacity = Pick<Truck, 'id' | 'plate' | 'capacity'>;
 
 interface LoadSettings {
   conflictWindowMinutes: number;
@@ -20,6 +19,10 @@ const LOAD_PLAN_FIELDS = ['volume', 'scheduled_at', 'window_ends_at', 'plant_id'
 
 export function countAffectedLoads({ changed_loads, added_loads, cancelled_loads }: LoadEffects): number {
   return changed_loads.length + added_loads.length + cancelled_loads.length;
+}
+
+export function countUnassignedLoads({ changed_loads }: LoadEffects): number {
+  return changed_loads.filter((load) => load.unassignment).length;
 }
 
 /** Returns null if `load` already matches `plannedLoad` and `settings`. */
@@ -57,27 +60,21 @@ export function compareLoads(loads: StoredLoad[], plannedLoads: PlannedLoad[], s
   };
 }
 
-function checkCapacity(volume: string, truck: TruckCapacity | undefined): Unassignment | null {
-  if (!truck || new Decimal(volume).lessThanOrEqualTo(truck.capacity)) return null;
-  return { code: 'capacity_exceeded', truck_plate: truck.plate, capacity: truck.capacity };
-}
-
 /**
  * Sets `unassignment` on each changed load that no longer fits its truck or would overlap another booking.
  * `bookings` are those before the change. If two changed loads overlap, the earlier one keeps the truck.
  */
-export function markUnassignedLoads(effects: LoadEffects, bookings: Booking[], trucks: TruckCapacity[]): LoadEffects {
+export function markUnassignedLoads(effects: LoadEffects, bookings: Booking[], trucks: Truck[]): LoadEffects {
   const affectedIds = new Set([...effects.changed_loads, ...effects.cancelled_loads].map((load) => load.id));
   const keptBookings = bookings.filter((booking) => !affectedIds.has(booking.load_id));
 
   const changed_loads = effects.changed_loads.map((load) => {
     const booking = bookings.find(({ load_id }) => load_id === load.id);
-    if (!booking) return load;
-    const { volume, scheduled_at, window_ends_at } = load.planned;
-    const movedBooking = { ...booking, scheduled_at, window_ends_at };
-    const truck = trucks.find(({ id }) => id === booking.truck_id);
-    const unassignment = checkCapacity(volume, truck) ?? findConflict(movedBooking, keptBookings);
-    if (!unassignment) keptBookings.push(movedBooking);
+    const truck = trucks.find(({ id }) => id === booking?.truck_id);
+    if (!booking || !truck) return load;
+    const { scheduled_at, window_ends_at } = load.planned;
+    const unassignment = findAssignmentError({ ...load.planned, id: load.id }, truck, booking.driver_id, keptBookings);
+    if (!unassignment) keptBookings.push({ ...booking, scheduled_at, window_ends_at });
     return { ...load, unassignment };
   });
   return { ...effects, changed_loads };

@@ -8,19 +8,27 @@ import { getUncoveredVolume, listDispatchedLoads } from './order-volume.ts';
 import { addMinutes, getMinutesBetween } from './time.ts';
 import { sumVolumes } from './volume.ts';
 
+const ARRIVAL_STEP_MS = 5 * 60_000;
+
 type PourLoad = Pick<Load, 'seq' | 'state' | 'volume' | 'scheduled_at'>;
 
-export interface Pour {
+interface Pour {
   plan: PourPlan;
   loads: PourLoad[];
   /** The earliest time at which a load that is added now can be at the site. */
   earliestArrival: string;
 }
 
-export interface Schedule {
+interface Schedule {
   orderValues: Partial<OrderInput & Pick<Order, 'on_hold' | 'finished_early'>>;
   /** Replaces the loads that have not started, in order of arrival. */
   remainingLoads: PlannedLoad[];
+}
+
+/** `leadMinutes` of loading and driving after `now`, rounded up to five minutes. */
+export function getEarliestArrival(now: string, leadMinutes: number): string {
+  const arrivalMs = Date.parse(addMinutes(now, leadMinutes));
+  return new Date(Math.ceil(arrivalMs / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS).toISOString();
 }
 
 /** The loads that have not started, in order of arrival. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Conflict } from '../rules/conflicts.ts';
+import type { AssignmentError } from '../rules/truck-choice.ts';
 import { timestampSchema } from './common.ts';
 import type { Load } from './loads.ts';
 import { orderInputSchema, orderVersionSchema, type Order } from './orders.ts';
@@ -25,21 +25,21 @@ export type PourChangeQuery = z.output<typeof pourChangeQuerySchema>;
 /** The fields of a load that rescheduling sets. */
 export type LoadPlan = Pick<Load, 'volume' | 'scheduled_at' | 'window_ends_at' | 'plant_id'>;
 
-/** Why a changed load loses its truck and driver. */
-export type Unassignment = Conflict | { code: 'capacity_exceeded'; truck_plate: string; capacity: string };
+export type NumberedLoad = Pick<Load, 'seq' | 'volume' | 'scheduled_at'>;
 
 export interface ChangedLoad {
   id: string;
   seq: number;
   previous: LoadPlan;
   planned: LoadPlan;
-  unassignment: Unassignment | null;
+  /** Why the load loses its truck and driver. */
+  unassignment: AssignmentError | null;
 }
 
 export interface LoadEffects {
   changed_loads: ChangedLoad[];
-  added_loads: Pick<Load, 'seq' | 'volume' | 'scheduled_at'>[];
-  cancelled_loads: Pick<Load, 'id' | 'seq' | 'volume' | 'scheduled_at'>[];
+  added_loads: NumberedLoad[];
+  cancelled_loads: (NumberedLoad & { id: string })[];
 }
 
 export interface PourChangeResult extends LoadEffects {

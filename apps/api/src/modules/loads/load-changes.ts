@@ -1,5 +1,5 @@
 import type { PlannedLoad } from '@pourpace/shared/rules/load-split';
-import { deriveOrderState } from '@pourpace/shared/rules/order-state';
+import { deriveOrderState, isLoadUnstarted } from '@pourpace/shared/rules/order-state';
 import { addMinutes } from '@pourpace/shared/rules/time';
 import { getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
 import type { LoadRow, OrderRow } from '../../db/tables/orders.ts';
@@ -35,8 +35,9 @@ async function updateOrderState(
     order.state,
     loads.map((load) => load.state),
   );
-  if (state !== order.state) {
-    const on_hold = order.on_hold && state !== 'completed' && state !== 'cancelled';
+  // A hold ends when no load is left to start.
+  const on_hold = order.on_hold && loads.some((load) => isLoadUnstarted(load.state));
+  if (state !== order.state || on_hold !== order.on_hold) {
     await updateCompanyRecord(transaction.db, 'orders', order, { state, on_hold });
     if (state === 'completed') await notifyOrderCompleted(transaction, user, order, loads);
   }

@@ -3,17 +3,31 @@ import { listDispatchedLoads } from '@pourpace/shared/rules/order-volume';
 import { listRemainingLoads } from '@pourpace/shared/rules/reschedule';
 import { addMinutes } from '@pourpace/shared/rules/time';
 import { sumVolumes } from '@pourpace/shared/rules/volume';
-import type { OrderInput } from '@pourpace/shared/schemas/orders';
+import type { OrderInput, OrderState } from '@pourpace/shared/schemas/orders';
 import type { PourChange } from '@pourpace/shared/schemas/pour-changes';
+import type { Database } from '../../db/database.ts';
 import type { LoadRow, OrderRow } from '../../db/tables/orders.ts';
 import type { Transaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError, createInvalidStateError } from '../../http/api-error.ts';
 import { assertFutureTime, assertValidEdit, getPourPlan } from './order-validation.ts';
 
-function assertFixedFieldsUnchanged(order: OrderRow, values: Partial<OrderInput>): void {
-  const field = listChangedFields(order, values).find((name) => isOrderFieldFixed(order.state, name));
+/** A sample proves that a load has started, even while its driver is offline and the order is still confirmed. */
+async function getEffectiveState(db: Database, { company_id, id, state }: OrderRow): Promise<OrderState> {
+  if (state !== 'confirmed') return state;
+  const sample = await db
+    .selectFrom('samples')
+    .select('id')
+    .where('company_id', '=', company_id)
+    .where('order_id', '=', id)
+    .executeTakeFirst();
+  return sample ? 'in_progress' : state;
+}
+
+async function assertFixedFieldsUnchanged(db: Database, order: OrderRow, values: Partial<OrderInput>): Promise<void> {
+  const state = await getEffectiveState(db, order);
+  const field = listChangedFields(order, values).find((name) => isOrderFieldFixed(state, name));
   if (!field) return;
-  const message = `cannot change while order ${order.number} is ${order.state}`;
+  const message = `cannot change, because a load of order ${order.number} has started`;
   throw new ApiError('invalid_state', `${field}: ${message}`, {
     reason: 'order_started',
     fields: [{ field, message }],
@@ -56,7 +70,7 @@ export async function assertValidPourChange(
   if (change.type === 'resume') assertFutureTime('next_arrival_at', change.next_arrival_at, transaction.now);
   if (change.type === 'edit') {
     const { volume } = getPourPlan({ ...order, ...change.values });
-    assertFixedFieldsUnchanged(order, change.values);
+    await assertFixedFieldsUnchanged(transaction.db, order, change.values);
     if (volume !== order.volume) assertVolumeCoversDispatchedLoads(volume, loads);
     await assertValidEdit(transaction, order, change.values);
   }

@@ -1,7 +1,7 @@
 import { compareLoads, markUnassignedLoads } from '@pourpace/shared/rules/load-effects';
 import { getLoadingDueTime } from '@pourpace/shared/rules/loading-time';
-import { reschedulePour } from '@pourpace/shared/rules/reschedule';
-import { addMinutes, getMinutesBetween } from '@pourpace/shared/rules/time';
+import { getEarliestArrival, reschedulePour } from '@pourpace/shared/rules/reschedule';
+import { getMinutesBetween } from '@pourpace/shared/rules/time';
 import type { LoadEffects, PourChange, PourChangeQuery, PourChangeResult } from '@pourpace/shared/schemas/pour-changes';
 import type { ServerContext } from '../../context.ts';
 import { getCompanyRecord } from '../../db/company-records.ts';
@@ -18,16 +18,11 @@ import { lockOrderAtVersion, storeNextVersion } from './order-versions.ts';
 import { getOrder } from './orders.queries.ts';
 import { assertValidPourChange } from './pour-change-validation.ts';
 
-const ARRIVAL_STEP_MS = 5 * 60_000;
-
-/** When a truck that starts loading now reaches the site, rounded up to five minutes. */
-async function getEarliestArrival({ db, now }: Transaction, order: OrderRow): Promise<string> {
+async function findEarliestArrival({ db, now }: Transaction, order: OrderRow): Promise<string> {
   const { company_id, plant_id, site_id } = order;
   const plant = await getCompanyRecord(db, 'plants', { company_id, id: plant_id });
   const site = await getCompanyRecord(db, 'sites', { company_id, id: site_id });
-  const leadMinutes = getMinutesBetween(getLoadingDueTime(now, plant, site), now);
-  const arrivalMs = Date.parse(addMinutes(now, leadMinutes));
-  return new Date(Math.ceil(arrivalMs / ARRIVAL_STEP_MS) * ARRIVAL_STEP_MS).toISOString();
+  return getEarliestArrival(now, getMinutesBetween(getLoadingDueTime(now, plant, site), now));
 }
 
 /** Locks the trucks and drivers of the changed loads, then marks the loads that cannot keep them. */
@@ -48,11 +43,7 @@ async function checkAssignments(
     state === 'assigned' && truck_id && driver_id ? { truck_id, driver_id } : [],
   );
   await lockTrucksAndDrivers(db, companyId, pairs);
-  const trucks = await db
-    .selectFrom('trucks')
-    .select(['id', 'plate', 'capacity'])
-    .where('company_id', '=', companyId)
-    .execute();
+  const trucks = await db.selectFrom('trucks').selectAll().where('company_id', '=', companyId).execute();
   return markUnassignedLoads(effects, await listBookings(db, companyId, start, end), trucks);
 }
 
@@ -80,7 +71,7 @@ export async function rescheduleOrder(
   await assertValidPourChange(transaction, storedOrder, loads, change);
 
   const editedOrder = change.type === 'edit' ? { ...storedOrder, ...change.values } : storedOrder;
-  const earliestArrival = await getEarliestArrival(transaction, editedOrder);
+  const earliestArrival = await findEarliestArrival(transaction, editedOrder);
   const schedule = reschedulePour({ plan: getPourPlan(storedOrder), loads, earliestArrival }, change);
   const uncheckedEffects = compareLoads(loads, schedule.remainingLoads, {
     conflictWindowMinutes: editedOrder.conflict_window_minutes,

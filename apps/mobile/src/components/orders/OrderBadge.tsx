@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../theme/theme';
 import { Badge } from '../ui/Badge';
+import type { IconName } from '../ui/Icon';
 
 export const ORDER_STATE_COLORS: Record<OrderState, string> = {
   draft: colors.secondaryText,
@@ -10,6 +11,14 @@ export const ORDER_STATE_COLORS: Record<OrderState, string> = {
   in_progress: colors.accent,
   completed: colors.success,
   cancelled: colors.mutedText,
+};
+
+export const ORDER_STATE_ICONS: Record<OrderState, IconName> = {
+  draft: 'document-text',
+  confirmed: 'calendar',
+  in_progress: 'navigate',
+  completed: 'checkmark',
+  cancelled: 'ban',
 };
 
 export function OrderBadge({ order: { state, on_hold } }: { order: Pick<Order, 'state' | 'on_hold'> }): ReactNode {

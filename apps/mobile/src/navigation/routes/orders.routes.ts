@@ -1,3 +1,6 @@
+import { OrderDetailScreen } from '../../screens/dispatcher/OrderDetailScreen';
+import { OrderEditorScreen } from '../../screens/dispatcher/OrderEditorScreen';
+import { OrdersScreen } from '../../screens/dispatcher/OrdersScreen';
 import type { ScreenComponents } from '../routes';
 
 export type OrderRoutes = {
@@ -6,4 +9,8 @@ export type OrderRoutes = {
   OrderEditor: { orderId?: string } | undefined;
 };
 
-export const orderScreens: Partial<ScreenComponents<OrderRoutes>> = {};
+export const orderScreens: ScreenComponents<OrderRoutes> = {
+  Orders: OrdersScreen,
+  OrderDetail: OrderDetailScreen,
+  OrderEditor: OrderEditorScreen,
+};
