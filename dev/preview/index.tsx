@@ -9,6 +9,7 @@ import { browserFiles } from './stand-ins/files';
 import { mountLocationControls, previewLocation } from './stand-ins/location';
 import { gridMap } from './stand-ins/map';
 import { previewNotifications } from './stand-ins/notifications';
+import { emulateScrollLock } from './stand-ins/scroll-lock';
 
 // Browser tests start an API on a free port and store its address before the page loads.
 const apiUrl = sessionStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
@@ -25,5 +26,6 @@ const runtime = createAppRuntime(apiUrl, {
   notifications: previewNotifications,
 });
 
+emulateScrollLock();
 mountLocationControls(runtime);
 registerRootComponent(() => <App runtime={runtime} />);

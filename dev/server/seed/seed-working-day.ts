@@ -62,7 +62,7 @@ const POURS: Pour[] = [
     mix: 'C25/30',
     startMinute: 150,
     order: { volume: '22.5', pour_rate: '16' },
-    plates: ['MX-201', 'MX-204'],
+    plates: ['MX-207', 'MX-204'],
   },
   {
     site: 'Depot Yard',

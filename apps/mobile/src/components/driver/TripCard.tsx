@@ -1,3 +1,4 @@
+import { DISCHARGE_WARNING_MINUTES } from '@pourpace/shared/rules/attention';
 import { isLoadFinished } from '@pourpace/shared/rules/order-state';
 import { getLocalDate, getMinutesBetween } from '@pourpace/shared/rules/time';
 import { useNavigation } from '@react-navigation/native';
@@ -18,7 +19,6 @@ import { StepProgress } from '../ui/ProgressBar';
 import { openDialer, openDirections } from './open-external-apps';
 
 const COUNTDOWN_INTERVAL_MS = 10_000;
-const COUNTDOWN_WARNING_MINUTES = 15;
 
 /** The time left to pour, counted from Loading; before that step, the time at which loading is due. */
 function TimeFigure({ trip }: { trip: DriverTrip }): ReactNode {
@@ -33,7 +33,7 @@ function TimeFigure({ trip }: { trip: DriverTrip }): ReactNode {
   const minutesLeft = trip.mix.discharge_limit_minutes - elapsedMinutes;
   if (minutesLeft < 0)
     return <Figure label={t('driver.overLimit')} value={formatDuration(-minutesLeft)} color={colors.danger} />;
-  const color = minutesLeft <= COUNTDOWN_WARNING_MINUTES ? colors.warning : colors.text;
+  const color = minutesLeft <= DISCHARGE_WARNING_MINUTES ? colors.warning : colors.text;
   return <Figure label={t('driver.pourWithin')} value={formatDuration(minutesLeft)} color={color} />;
 }
 
