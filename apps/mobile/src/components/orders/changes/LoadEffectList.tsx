@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '../../../hooks/use-formatter';
 import { joinDetails, type Formatter } from '../../../i18n/formatter';
 import { colors } from '../../../theme/theme';
-import { describeAssignmentError } from '../../board/assignment-options';
+import { describeAssignmentError } from '../../board/load-texts';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
