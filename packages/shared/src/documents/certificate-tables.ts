@@ -82,7 +82,7 @@ function buildSpecimenRow(sample: SampleRecord, specimen: SpecimenRecord, timezo
     formatAge(age_days),
     formatDocumentDate(tested_at, timezone),
     formatAge(getActualAgeDays(sample.taken_at, tested_at, timezone)),
-    `${Number(load_kn)} kN`,
+    `${load_kn} kN`,
     `${Number(area_mm2)} mm²`,
     formatStrength(strength_mpa),
   ];

@@ -16,6 +16,8 @@ export const resultInputSchema = measurementSchema.extend({
 });
 export type ResultInput = z.output<typeof resultInputSchema>;
 
+export const correctionInputSchema = resultInputSchema.extend({ reason: reasonSchema });
+
 /** `due` includes overdue specimens. */
 export const specimenStateSchema = z.enum(['due', 'upcoming', 'tested']);
 export type SpecimenState = z.output<typeof specimenStateSchema>;
