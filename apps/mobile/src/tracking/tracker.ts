@@ -35,7 +35,7 @@ export function createTracker(auth: AuthManager, device: DeviceServices): Tracke
   }
 
   async function startSharing(restartUpdates: boolean): Promise<void> {
-    const mode = await readAllowedMode(location);
+    const mode = await readAllowedMode(location).catch(() => 'start_failed' as const);
     const needsStart = isSharingOn(mode) && (restartUpdates || !isSharingOn(store.getState().mode));
     const hasStartFailed = needsStart && !(await startLocationUpdates(location));
     store.setState({ mode: hasStartFailed ? 'start_failed' : mode });

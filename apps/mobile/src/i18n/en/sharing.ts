@@ -26,7 +26,7 @@ export const sharing = {
       action: 'Continue',
     },
     permission_denied: {
-      title: 'Pourpace may not use your location',
+      title: 'Allow location for Pourpace',
       message:
         'Your steps still work, but dispatch and the customer cannot see your truck. In the settings for Pourpace, allow Location while using the app.',
       action: 'Open settings',
