@@ -43,3 +43,14 @@ it("leaves the test driver's loads unchanged", async () => {
 
   expect((await driver.get(`/loads/${trip.id}`)).body.state).toBe('assigned');
 });
+
+it('continues a trip whose steps a developer has reverted', async () => {
+  const [{ load_id }] = await fetchMarkers(dispatcher);
+  const { events, loading_due_at } = (await dispatcher.get(`/loads/${load_id}`)).body;
+  await dispatcher.post(`/status-events/${events[0].id}/revert`, { reason: 'Wrong truck' }).expect(200);
+  server.clock.setNow(loading_due_at);
+
+  await advanceSimulatedDrivers(server);
+
+  expect((await dispatcher.get(`/loads/${load_id}`)).body.status_name).toBe('Loading');
+});

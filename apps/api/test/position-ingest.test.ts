@@ -2,7 +2,8 @@ import { addMinutes } from '@pourpace/shared/rules/time';
 import { describe, expect, it } from 'vitest';
 import { createCompanyFixture } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
-import { advanceLoad, createAssignedLoad, postStep } from './support/order-builders.ts';
+import { createTrackedLoad, getMinutesAgo } from './support/fleet-builders.ts';
+import { advanceLoad, createAssignedLoad } from './support/order-builders.ts';
 import { fetchMarkers, postPositions } from './support/position-builders.ts';
 import { connectSocket } from './support/sockets.ts';
 
@@ -10,16 +11,10 @@ const FUTURE_TIME = '2099-01-01T00:00:00.000Z';
 
 const server = await startServerForFile();
 
-function getTimeAgo(minutes: number) {
-  return addMinutes(new Date().toISOString(), -minutes);
-}
-
 /** A company with a trip that started an hour ago. */
 async function createTripFixture() {
   const fixture = await createCompanyFixture(server);
-  const load = await createAssignedLoad(fixture);
-  await postStep(fixture, load, 'Arrival at plant', { at: getTimeAgo(60) });
-  return { ...fixture, load };
+  return { ...fixture, load: await createTrackedLoad(fixture, { positions: [] }) };
 }
 
 async function listStoredTimes(load: { id: string }) {
@@ -35,7 +30,7 @@ async function listStoredTimes(load: { id: string }) {
 describe('history', () => {
   it('stores the positions of overlapping batches once', async () => {
     const { driver, load } = await createTripFixture();
-    const [first, second, third] = [3, 2, 1].map(getTimeAgo);
+    const [first, second, third] = [3, 2, 1].map(getMinutesAgo);
 
     await postPositions(driver, load, [{ at: first }, { at: second }]);
     await postPositions(driver, load, [{ at: second }, { at: third }, { at: third }]);
@@ -45,7 +40,7 @@ describe('history', () => {
 
   it('accepts concurrent batches that hold the same positions in opposite orders', async () => {
     const { driver, load } = await createTripFixture();
-    const positions = Array.from({ length: 500 }, (_, index) => ({ at: getTimeAgo(index / 10) }));
+    const positions = Array.from({ length: 500 }, (_, index) => ({ at: getMinutesAgo(index / 10) }));
 
     const responses = await Promise.all(
       [positions, positions.toReversed()].map((batch) => postPositions(driver, load, batch)),
@@ -66,7 +61,7 @@ describe('history', () => {
   it('stores only the late positions that lie within a delivered trip', async () => {
     const fixture = await createTripFixture();
     await advanceLoad(fixture, fixture.load, 'Delivered');
-    const [beforeTrip, withinTrip, afterTrip] = [120, 30, -1].map(getTimeAgo);
+    const [beforeTrip, withinTrip, afterTrip] = [120, 30, -1].map(getMinutesAgo);
 
     await postPositions(fixture.driver, fixture.load, [{ at: beforeTrip }, { at: withinTrip }, { at: afterTrip }]);
 
@@ -86,9 +81,9 @@ describe('history', () => {
 describe('marker', () => {
   it('is the newest position of a batch, whatever its order', async () => {
     const { driver, dispatcher, truck, load } = await createTripFixture();
-    const newest = { lat: 53.49, lng: -2.26, speed_kmh: 42.5, heading: 215, at: getTimeAgo(1) };
+    const newest = { lat: 53.49, lng: -2.26, speed_kmh: 42.5, heading: 215, at: getMinutesAgo(1) };
 
-    await postPositions(driver, load, [{ at: getTimeAgo(2) }, newest, { at: getTimeAgo(3) }]);
+    await postPositions(driver, load, [{ at: getMinutesAgo(2) }, newest, { at: getMinutesAgo(3) }]);
 
     expect(await fetchMarkers(dispatcher)).toEqual([{ ...newest, truck_id: truck.id, load_id: load.id }]);
   });
@@ -97,7 +92,7 @@ describe('marker', () => {
     const { driver, dispatcher, load } = await createTripFixture();
     const { flushEvents } = await connectSocket(dispatcher);
 
-    await postPositions(driver, load, [{ at: getTimeAgo(2) }, { at: getTimeAgo(1) }]);
+    await postPositions(driver, load, [{ at: getMinutesAgo(2) }, { at: getMinutesAgo(1) }]);
 
     const [marker] = await fetchMarkers(dispatcher);
     expect(await flushEvents(server)).toEqual([{ name: 'position', payload: marker }]);
@@ -108,7 +103,7 @@ describe('marker', () => {
     await postPositions(driver, load, [{ lat: 53.48 }]);
     const { flushEvents } = await connectSocket(dispatcher);
 
-    await postPositions(driver, load, [{ lat: 53.51, at: getTimeAgo(20) }]);
+    await postPositions(driver, load, [{ lat: 53.51, at: getMinutesAgo(20) }]);
 
     expect(await fetchMarkers(dispatcher)).toMatchObject([{ lat: 53.48 }]);
     expect(await flushEvents(server)).toEqual([]);

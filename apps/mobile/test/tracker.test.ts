@@ -1,45 +1,32 @@
 // These tests mount no React tree: they call the tracker as the background location task does.
 import { isPositionStale } from '@pourpace/shared/rules/staleness';
-import { addMinutes } from '@pourpace/shared/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
-import { advanceLoad, createAssignedLoad, fetchTrip, postStep } from '../../api/test/support/order-builders.ts';
+import { createTrackedLoad, getMinutesAgo } from '../../api/test/support/fleet-builders.ts';
+import { createAssignedLoad, fetchTrip } from '../../api/test/support/order-builders.ts';
 import { fetchMarkers, TRIP_ENDINGS } from '../../api/test/support/position-builders.ts';
-import { enqueueRejection, enqueueStep } from '../src/offline/trip-writes';
+import { enqueueRejection } from '../src/offline/trip-writes';
 import { listSessionTrips } from '../src/tracking/session-trips';
 import { api } from './support/api';
 import { buildDevicePosition } from './support/fakes/location';
-import { createPhone } from './support/phone';
+import { createDriverPhone, tapNextStep } from './support/headless-driver';
 
 const ROAD = { lat: 53.49, lng: -2.26 };
 
-function getMinutesAgo(minutes) {
-  return addMinutes(new Date().toISOString(), -minutes);
-}
-
 /** A signed-in driver whose load started an hour ago and is at `statusName`, or has not started without one. */
-async function createDriverPhone(statusName) {
+async function createTripPhone(statusName) {
   const fixture = await createCompanyFixture(api);
-  const load = await createAssignedLoad(fixture);
-  if (statusName) {
-    await postStep(fixture, load, 'Arrival at plant', { at: getMinutesAgo(60) });
-    await advanceLoad(fixture, load, statusName);
-  }
-  const phone = await createPhone(fixture.driver);
-  await phone.getSession().tripCache.refreshTrips();
+  const load = await (statusName
+    ? createTrackedLoad(fixture, { statusName, positions: [] })
+    : createAssignedLoad(fixture));
+  const phone = await createDriverPhone(fixture.driver);
   await phone.runtime.tracker.syncSharing();
   return { fixture, load, phone, location: phone.device.location };
 }
 
 function deliverPosition(phone, values = {}) {
   return phone.runtime.tracker.handlePositions([buildDevicePosition({ ...ROAD, ...values })]);
-}
-
-function enqueueNextStep(phone, attempt = {}) {
-  const [trip] = listSessionTrips(phone.getSession());
-  const defaults = { status: trip.nextStatus, at: getMinutesAgo(0), position: null, isOverrideRequested: false };
-  return enqueueStep(phone.getSession().queue, trip, { ...defaults, ...attempt });
 }
 
 function enqueueLoadRejection(phone) {
@@ -60,7 +47,7 @@ function listShownTitles(phone, pattern) {
 
 describe('after a background launch', () => {
   it('uploads a position with the stored session', async () => {
-    const { fixture, load, phone } = await createDriverPhone('Departure');
+    const { fixture, load, phone } = await createTripPhone('Departure');
     phone.killApp();
 
     await deliverPosition(phone);
@@ -69,9 +56,9 @@ describe('after a background launch', () => {
   });
 
   it('syncs the offline queue', async () => {
-    const { fixture, load, phone } = await createDriverPhone('Loading');
+    const { fixture, load, phone } = await createTripPhone('Loading');
     phone.network.goOffline();
-    await enqueueNextStep(phone);
+    await tapNextStep(phone);
     await phone.getSession().queue.syncItems();
     phone.killApp();
     phone.network.goOnline();
@@ -82,7 +69,7 @@ describe('after a background launch', () => {
   });
 
   it('does not report "Location off" although Android refuses to start again', async () => {
-    const { fixture, load, phone, location } = await createDriverPhone('Departure');
+    const { fixture, load, phone, location } = await createTripPhone('Departure');
     phone.killApp();
     location.isAppInForeground = false;
 
@@ -92,9 +79,9 @@ describe('after a background launch', () => {
   });
 
   it('keeps the updates running when the keychain cannot be read', async () => {
-    const { phone, location } = await createDriverPhone('Departure');
+    const { phone, location } = await createTripPhone('Departure');
     phone.killApp();
-    phone.device.credentials.readCredentials.mockRejectedValueOnce(new Error('The keychain is locked'));
+    jest.spyOn(phone.device.credentials, 'readCredentials').mockRejectedValueOnce(new Error('The keychain is locked'));
 
     await deliverPosition(phone);
 
@@ -102,7 +89,7 @@ describe('after a background launch', () => {
   });
 
   it('stops updates that resumed without an active load', async () => {
-    const { phone, location } = await createDriverPhone('Delivered');
+    const { phone, location } = await createTripPhone('Delivered');
     phone.killApp();
     location.isUpdating = true;
 
@@ -114,7 +101,7 @@ describe('after a background launch', () => {
 
 describe('uploading', () => {
   it('keeps a truck that is parked for 20 minutes from going stale', async () => {
-    const { fixture, phone } = await createDriverPhone('Pouring');
+    const { fixture, phone } = await createTripPhone('Pouring');
     const staleTimes = [];
 
     for (let secondsAgo = 20 * 60; secondsAgo >= 0; secondsAgo -= 5) {
@@ -128,7 +115,7 @@ describe('uploading', () => {
   });
 
   it('sends a position once when task invocations overlap', async () => {
-    const { phone } = await createDriverPhone('Departure');
+    const { phone } = await createTripPhone('Departure');
     const listBatches = recordBatches(phone);
 
     await Promise.all([2, 1, 1, 0].map((minutes) => deliverPosition(phone, { at: getMinutesAgo(minutes) })));
@@ -137,7 +124,7 @@ describe('uploading', () => {
   });
 
   it('sends the newest position first on reconnect, then the backlog', async () => {
-    const { phone } = await createDriverPhone('Departure');
+    const { phone } = await createTripPhone('Departure');
     const positions = Array.from({ length: 150 }, (_, index) =>
       buildDevicePosition({ ...ROAD, at: getMinutesAgo(40 - index / 4) }),
     );
@@ -152,7 +139,7 @@ describe('uploading', () => {
   });
 
   it('keeps the positions when a captive portal answers', async () => {
-    const { fixture, phone } = await createDriverPhone('Departure');
+    const { fixture, phone } = await createTripPhone('Departure');
     phone.network.replaceResponses(/positions/, 200, '<html>Accept the terms</html>');
     await deliverPosition(phone);
     phone.network.goOnline();
@@ -163,7 +150,7 @@ describe('uploading', () => {
   });
 
   it('discards a batch that the server refuses', async () => {
-    const { phone } = await createDriverPhone('Departure');
+    const { phone } = await createTripPhone('Departure');
     phone.network.replaceResponses(/positions/, 404, { error: { code: 'not_found', message: '', details: {} } });
     await deliverPosition(phone);
     const listBatches = recordBatches(phone);
@@ -174,7 +161,7 @@ describe('uploading', () => {
   });
 
   it("uploads a position that the phone's storage has no room for", async () => {
-    const { fixture, phone } = await createDriverPhone('Departure');
+    const { fixture, phone } = await createTripPhone('Departure');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
     await deliverPosition(phone);
@@ -183,8 +170,8 @@ describe('uploading', () => {
   });
 
   it('holds the positions until the dispatcher accepts the first step', async () => {
-    const { fixture, load, phone } = await createDriverPhone();
-    await enqueueNextStep(phone, { position: buildDevicePosition(ROAD), isOverrideRequested: true });
+    const { fixture, load, phone } = await createTripPhone();
+    await tapNextStep(phone, { position: buildDevicePosition(ROAD) });
     await deliverPosition(phone, { lat: 53.5 });
     const { events } = await fetchTrip(fixture, load);
     await fixture.dispatcher.post(`/status-events/${events[0].id}/override`, { reason: 'The pin is wrong' });
@@ -196,7 +183,7 @@ describe('uploading', () => {
   });
 
   it('shows a notification from the upload responses once', async () => {
-    const { fixture, load, phone } = await createDriverPhone('Departure');
+    const { fixture, load, phone } = await createTripPhone('Departure');
     const { events } = await fetchTrip(fixture, load);
     await fixture.dispatcher.post(`/status-events/${events.at(-1).id}/revert`, { reason: 'Still loading' });
 
@@ -209,26 +196,26 @@ describe('uploading', () => {
 
 describe('starting and stopping', () => {
   it('shares nothing before the first step', async () => {
-    const { location } = await createDriverPhone();
+    const { location } = await createTripPhone();
 
     expect(location.startUpdates).not.toHaveBeenCalled();
   });
 
   it('starts at a first step that is made offline', async () => {
-    const { phone, location } = await createDriverPhone();
+    const { phone, location } = await createTripPhone();
     phone.network.goOffline();
 
-    await enqueueNextStep(phone);
+    await tapNextStep(phone);
 
     await waitFor(() => expect(location.isUpdating).toBe(true));
   });
 
   it.each([
-    ['delivery', enqueueNextStep],
+    ['delivery', tapNextStep],
     ['rejection', enqueueLoadRejection],
     ['sign-out', (phone) => phone.runtime.auth.signOut()],
   ])("stops at the driver's own %s, even offline", async (_ending, endTrip) => {
-    const { phone, location } = await createDriverPhone('Pouring');
+    const { phone, location } = await createTripPhone('Pouring');
     phone.network.goOffline();
 
     await endTrip(phone);
@@ -239,7 +226,7 @@ describe('starting and stopping', () => {
   it.each(Object.entries(TRIP_ENDINGS))(
     'stops at the first upload after %s on the server',
     async (_ending, endTrip) => {
-      const { fixture, load, phone, location } = await createDriverPhone('Departure');
+      const { fixture, load, phone, location } = await createTripPhone('Departure');
       await endTrip(fixture, load);
 
       await deliverPosition(phone);
@@ -251,7 +238,7 @@ describe('starting and stopping', () => {
 
 describe('the arrival prompt', () => {
   it('is shown once, also across a restart', async () => {
-    const { fixture, phone } = await createDriverPhone('Departure');
+    const { fixture, phone } = await createTripPhone('Departure');
 
     await deliverPosition(phone, fixture.site);
     phone.killApp();
@@ -261,7 +248,7 @@ describe('the arrival prompt', () => {
   });
 
   it('does not advance the status', async () => {
-    const { fixture, load, phone } = await createDriverPhone('Departure');
+    const { fixture, load, phone } = await createTripPhone('Departure');
 
     await deliverPosition(phone, fixture.site);
 
@@ -273,7 +260,7 @@ describe('the arrival prompt', () => {
     ['for an inaccurate position', 'Departure', ({ site }) => ({ ...site, accuracy_m: 2000 })],
     ['when the next status requires no geofence', 'On site', ({ site }) => site],
   ])('is not shown %s', async (_description, statusName, getPosition) => {
-    const { fixture, phone } = await createDriverPhone(statusName);
+    const { fixture, phone } = await createTripPhone(statusName);
 
     await deliverPosition(phone, getPosition(fixture));
 

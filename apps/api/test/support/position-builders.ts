@@ -1,10 +1,12 @@
 import type { Page } from '@pourpace/shared/schemas/common';
 import type { Load } from '@pourpace/shared/schemas/loads';
 import type { PositionEvent, PositionInput } from '@pourpace/shared/schemas/positions';
+import type { StatusEvent } from '@pourpace/shared/schemas/trips';
 import type { Test } from 'supertest';
 import { getBody, type ApiClient } from './api-client.ts';
-import { createTruck, createUser, type CompanyFixture } from './company-fixture.ts';
-import { advanceLoad, fetchTrip, putAssignment } from './order-builders.ts';
+import type { CompanyFixture } from './company-fixture.ts';
+import { advanceLoad, fetchTrip } from './order-builders.ts';
+import { postCancellation, postRevert, reassignLoad } from './trip-builders.ts';
 
 /** Posts one batch. A position is by default dated now, between the fixture's plant and site. */
 export function postPositions(
@@ -25,18 +27,15 @@ export async function fetchMarkers(user: ApiClient): Promise<PositionEvent[]> {
 
 /** Reverts the trip's steps and assigns the load to a new truck and driver. Resolves to the fixture with those two. */
 export async function reassignStartedLoad(fixture: CompanyFixture, load: Load): Promise<CompanyFixture> {
-  const { admin, dispatcher } = fixture;
-  const newFixture = { ...fixture, truck: await createTruck(admin), driver: await createUser(admin, 'driver') };
   const { events } = await fetchTrip(fixture, load);
-  await getBody(dispatcher.post(`/status-events/${events[0]?.id}/revert`, { reason: 'Wrong truck' }));
-  await getBody(putAssignment(newFixture, load));
-  return newFixture;
+  await getBody(postRevert(fixture, events[0] as StatusEvent));
+  return reassignLoad(fixture, load);
 }
 
 /** Each way in which a load stops being its driver's active load. */
 export const TRIP_ENDINGS: Record<string, (fixture: CompanyFixture, load: Load) => Promise<unknown>> = {
   delivery: (fixture, load) => advanceLoad(fixture, load, 'Delivered'),
   rejection: ({ dispatcher }, load) => getBody(dispatcher.post(`/loads/${load.id}/reject`, { reason: 'Wrong mix' })),
-  cancellation: ({ dispatcher }, load) => getBody(dispatcher.post(`/loads/${load.id}/cancel`, { reason: 'Rain' })),
+  cancellation: (fixture, load) => getBody(postCancellation(fixture, load)),
   reassignment: reassignStartedLoad,
 };
