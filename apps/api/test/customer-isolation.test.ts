@@ -1,12 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { createApiRouter } from '../src/http/routes.ts';
 import { getBody } from './support/api-client.ts';
-import { createCompanyFixture, createCustomerFixture } from './support/company-fixture.ts';
+import { createCustomerFixture } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
 import { addTruckAndDriver, createTrackedLoad, fetchFleet } from './support/fleet-builders.ts';
 import { postMessage } from './support/message-builders.ts';
 import { advanceLoad, createLoadAtStatus, getTomorrowAt } from './support/order-builders.ts';
 import { postPositions } from './support/position-builders.ts';
+import {
+  createQualityFixture,
+  createSample,
+  fetchCertificates,
+  saveLastAgeResults,
+} from './support/quality-builders.ts';
 import { connectSocket } from './support/sockets.ts';
 
 const server = await startServerForFile();
@@ -23,7 +29,7 @@ function listRoutes(router) {
 
 const routes = listRoutes(createApiRouter(server.context));
 
-/** Sends the fixture's truck to a second customer. `secrets` are values that only this customer may receive. */
+/** Sends the fixture's truck to a second customer. `secrets` are values that no other customer may receive. */
 async function serveSecondCustomer(firstFixture) {
   const names = { name: 'Pennine Civils', siteName: 'Mill Bridge' };
   const fixture = { ...firstFixture, ...(await createCustomerFixture(firstFixture.admin, names)) };
@@ -31,23 +37,23 @@ async function serveSecondCustomer(firstFixture) {
   const load = await createLoadAtStatus(fixture, 'Departure', { requested_at: getTomorrowAt('12:00') });
   await getBody(postPositions(fixture.driver, load, [{ lat: 53.123456 }]));
   await getBody(postMessage(fixture.dispatcher, load.order_id, 'Use the north gate'));
-  const recordIds = [load.id, load.order_id, fixture.customer.id, fixture.site.id];
+  const sample = await createSample(fixture, { load_id: load.id });
+  await saveLastAgeResults(fixture, sample, 34);
+  const [certificate] = await fetchCertificates(fixture, sample);
+  const recordIds = [load.id, load.order_id, fixture.customer.id, fixture.site.id, certificate.id];
   const secrets = [...recordIds, names.name, names.siteName, '53.123456', 'Use the north gate'];
   return { user: fixture.customerUser, socket, recordIds, secrets };
 }
 
-/** Requests every GET route, plain and with each of `recordIds` in its path or filters. Resolves to the successful bodies. */
+/** `path` with each of `recordIds` as its parameter or, if it has none, unfiltered and with each as `order_id`. */
+function buildUrls(path, recordIds) {
+  if (path.includes(':id')) return recordIds.map((id) => path.replace(':id', id));
+  return [path, ...recordIds.map((id) => `${path}?order_id=${id}`)];
+}
+
+/** The bodies of the successful responses to every GET route. */
 async function readEveryEndpoint(user, recordIds) {
-  const urls = routes
-    .filter(({ method }) => method === 'get')
-    .flatMap(({ path }) =>
-      path.includes(':id')
-        ? recordIds.map((id) => path.replace(':id', id))
-        : [
-            path,
-            ...['order_id', 'load_id', 'customer_id'].flatMap((name) => recordIds.map((id) => `${path}?${name}=${id}`)),
-          ],
-    );
+  const urls = routes.filter(({ method }) => method === 'get').flatMap(({ path }) => buildUrls(path, recordIds));
   const bodies = [];
   for (const url of urls) {
     const response = await user.get(url);
@@ -68,14 +74,14 @@ async function collectEvents(socket, secondCustomer) {
 }
 
 it("finds a customer's own secrets, which shows that the search works", async () => {
-  const { user, recordIds, secrets } = await serveSecondCustomer(await createCompanyFixture(server));
+  const { user, recordIds, secrets } = await serveSecondCustomer(await createQualityFixture(server));
 
   expect(findSecrets(await readEveryEndpoint(user, recordIds), secrets)).toEqual(secrets);
 });
 
 describe('while a second customer has an active load on another truck', () => {
   async function createTwoCustomers() {
-    const fixture = await createCompanyFixture(server);
+    const fixture = await createQualityFixture(server);
     await createTrackedLoad(fixture);
     const socket = await connectSocket(fixture.customerUser);
     const { truck, driver } = await addTruckAndDriver(fixture, 'MX-999');
@@ -102,8 +108,8 @@ describe('while a second customer has an active load on another truck', () => {
     const message = { id: crypto.randomUUID(), body: 'Hello' };
 
     for (const { method, path } of routes.filter((route) => route.path.includes(':id'))) {
-      for (const id of recordIds) {
-        const { status } = await user[method](path.replace(':id', id), message);
+      for (const url of buildUrls(path, recordIds)) {
+        const { status } = await user[method](url, message);
         expect(status, `${method} ${path}`).toBeOneOf([403, 404]);
       }
     }
@@ -114,7 +120,7 @@ describe.each(['Delivered', 'Pouring'])(
   'when a truck leaves its load at "%s" and serves a second customer',
   (statusName) => {
     async function reuseTruck() {
-      const fixture = await createCompanyFixture(server);
+      const fixture = await createQualityFixture(server);
       const firstLoad = await advanceLoad(fixture, await createTrackedLoad(fixture), statusName);
       const socket = await connectSocket(fixture.customerUser);
       return { user: fixture.customerUser, socket, firstLoad, secondCustomer: await serveSecondCustomer(fixture) };

@@ -3,7 +3,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
   type MapRegion,
 } from '@pourpace/mobile/src/components/map/map-region';
-import { getPinAnchor, MapPin, PIN_SIZE } from '@pourpace/mobile/src/components/map/MapPin';
+import { getPinAnchor, getPinSize, MapPin } from '@pourpace/mobile/src/components/map/MapPin';
 import type {
   MapCircleProps,
   MapLineProps,
@@ -121,8 +121,9 @@ function GridMapView({ ref, label, initialCoordinates, onPress, children }: MapV
 
 function GridMarker({ coordinates, pin, label, zIndex = 0, onPress }: MapMarkerProps): ReactNode {
   const [x, y] = toPoint(useContext(ProjectionContext), coordinates);
+  const { width, height } = getPinSize(pin.caption);
   const anchor = getPinAnchor(pin);
-  const offset = { left: x - anchor.x * PIN_SIZE.width, top: y - anchor.y * PIN_SIZE.height };
+  const offset = { left: x - anchor.x * width, top: y - anchor.y * height };
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}

@@ -1,17 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompanyFixture, createCustomerFixture, createUser } from '../../../api/test/support/company-fixture.ts';
 import { addTruckAndDriver, createTrackedLoad } from '../../../api/test/support/fleet-builders.ts';
-import { postPositions } from '../../../api/test/support/position-builders.ts';
 import { api } from '../support/api';
+import { buildDevicePosition } from '../support/fakes/location';
+import { createDriverPhone } from '../support/headless-driver';
 import { getMarkerLabels, getMarkerProps, openCustomerOrder, openLiveMap } from '../support/tracking';
 
 it("acceptance check 7: the pin on the manager's map moves when the driver's phone moves", async () => {
   const fixture = await createCompanyFixture(api);
-  const load = await createTrackedLoad(fixture);
+  await createTrackedLoad(fixture);
+  const driverPhone = await createDriverPhone(fixture.driver);
   await openLiveMap(await createUser(fixture.admin, 'manager'));
   const newPosition = { lat: 53.49, lng: -2.27 };
 
-  await postPositions(fixture.driver, load, [newPosition]);
+  await driverPhone.runtime.tracker.handlePositions([buildDevicePosition(newPosition)]);
 
   await waitFor(() => expect(getMarkerProps('MX-204 · Departure').coordinates).toMatchObject(newPosition));
 });

@@ -1,4 +1,5 @@
 import { getDistanceMeters, ROAD_DISTANCE_FACTOR } from '@pourpace/shared/rules/distance';
+import { PLANNING_SPEED_KMH } from '@pourpace/shared/rules/loading-time';
 import { getMinutesBetween } from '@pourpace/shared/rules/time';
 import type { Coordinates } from '@pourpace/shared/schemas/common';
 import type { RoutePoint } from '@pourpace/shared/schemas/fleet';
@@ -7,7 +8,6 @@ export const RECENT_SPEED_MINUTES = 5;
 export const PLANT_TRIP_COUNT = 50;
 export const SITE_TRIP_COUNT = 5;
 
-const PLANNING_SPEED_KMH = 35;
 const MIN_SPEED_KMH = 5;
 /** No mixer truck is faster; a higher speed comes from a GPS error or from steps that were recorded afterwards. */
 const MAX_SPEED_KMH = 120;

@@ -26,15 +26,17 @@ export function CustomerLoadRow({ load, fleetLoad }: CustomerLoadRowProps): Reac
   const { formatTime, formatVolume } = useFormatter();
   const { icon, color } = getLoadAppearance(load);
   const timeField = STEP_TIME_FIELDS.find((field) => load[field]) ?? 'scheduled_at';
-  const time = formatTime(load[timeField] ?? load.scheduled_at);
+  const timeText = t(`customerOrders.loadTimes.${timeField}`, {
+    time: formatTime(load[timeField] ?? load.scheduled_at),
+  });
   const hasTicket = hasTripStarted(load.state);
-  const ticketText = hasTicket && t('customerOrders.ticket', { number: load.ticket_no ?? '' });
+  const outcomeText = load.rejection_reason ?? t('customerOrders.ticket', { number: load.ticket_no ?? '' });
   return (
     <ListRow
       icon={icon}
       iconColor={color}
       title={joinDetails(t('customerOrders.load', { seq: load.seq }), formatVolume(load.volume))}
-      subtitle={joinDetails(t(`customerOrders.loadTimes.${timeField}`, { time }), load.rejection_reason ?? ticketText)}
+      subtitle={hasTicket ? `${timeText}\n${outcomeText}` : timeText}
       trailing={<LoadBadge load={load} />}
       onPress={hasTicket ? () => navigation.navigate('Ticket', { loadId: load.id }) : undefined}
     >

@@ -7,20 +7,12 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { joinDetails } from '../../i18n/formatter';
 import { colors } from '../../theme/theme';
 import { ArrivalLine } from '../map/TripProgress';
-import { ORDER_STATE_COLORS, OrderBadge } from '../orders/OrderBadge';
+import { ORDER_STATE_COLORS, ORDER_STATE_ICONS, OrderBadge } from '../orders/OrderBadge';
 import { VolumeProgress } from '../orders/VolumeProgress';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { findNextTruck } from './next-truck';
-
-const ICONS_BY_STATE = {
-  draft: 'document-text',
-  confirmed: 'calendar',
-  in_progress: 'navigate',
-  completed: 'checkmark',
-  cancelled: 'ban',
-} as const;
 
 /** `fleet` may include the trucks of other orders. */
 export function CustomerOrderRow({ order, fleet }: { order: Order; fleet: FleetLoad[] }): ReactNode {
@@ -32,7 +24,7 @@ export function CustomerOrderRow({ order, fleet }: { order: Order; fleet: FleetL
   const volumes = { delivered: formatVolume(order.delivered_volume), ordered: formatVolume(order.volume) };
   return (
     <ListRow
-      icon={ICONS_BY_STATE[order.state]}
+      icon={ORDER_STATE_ICONS[order.state]}
       iconColor={ORDER_STATE_COLORS[order.state]}
       title={order.site_name}
       subtitle={formatDateTime(order.requested_at ?? order.created_at)}

@@ -11,11 +11,11 @@ import { formatDuration, joinDetails } from '../../i18n/formatter';
 import { colors } from '../../theme/theme';
 import { describeSignal, getArrival } from '../map/describe-truck';
 import { OrderBadge } from '../orders/OrderBadge';
+import { VolumeFigures } from '../orders/VolumeFigures';
 import { VolumeProgress } from '../orders/VolumeProgress';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { HeroCard } from '../ui/Card';
-import { Figure } from '../ui/Figure';
 import { Column, Row } from '../ui/Layout';
 import { findNextTruck } from './next-truck';
 
@@ -109,18 +109,12 @@ interface DeliveryCardProps {
 }
 
 export function DeliveryCard({ order, loads, fleet }: DeliveryCardProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatVolume } = useFormatter();
   const nextTruck = findNextTruck(fleet);
   return (
     <HeroCard>
       {nextTruck ? <NextTruckHeadline load={nextTruck} /> : <ScheduleHeadline order={order} loads={loads} />}
       <VolumeProgress volumes={order} />
-      <Row align="flex-start">
-        <Figure label={t('customerOrders.delivered')} value={formatVolume(order.delivered_volume)} />
-        <Figure label={t('customerOrders.onTheWay')} value={formatVolume(order.active_volume)} />
-        <Figure label={t('customerOrders.ordered')} value={formatVolume(order.volume)} />
-      </Row>
+      <VolumeFigures order={order} />
     </HeroCard>
   );
 }

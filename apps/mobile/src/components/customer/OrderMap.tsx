@@ -43,5 +43,5 @@ export function OrderMap({ order, fleet }: { order: Order; fleet: FleetLoad[] })
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220, marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  map: { height: 248, marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
 });

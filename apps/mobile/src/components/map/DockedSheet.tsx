@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii, spacing } from '../../theme/theme';
 import { Entrance } from '../ui/Entrance';
+
+const CLOSING_SWIPE_DISTANCE = 40;
 
 interface DockedSheetProps {
   onClose(): void;
@@ -11,8 +13,8 @@ interface DockedSheetProps {
 
 /** A non-modal sheet that a downward swipe closes. It is laid out below the map, which must keep its logo visible. */
 export function DockedSheet({ onClose, children }: DockedSheetProps): ReactNode {
-  const swipeDown = Gesture.Fling()
-    .direction(Directions.DOWN)
+  const swipeDown = Gesture.Pan()
+    .activeOffsetY(CLOSING_SWIPE_DISTANCE)
     .runOnJS(true)
     .onStart(() => onClose());
   return (

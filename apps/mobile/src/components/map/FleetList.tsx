@@ -1,7 +1,6 @@
 import type { FleetLoad } from '@pourpace/shared/schemas/fleet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../i18n/formatter';
 import { Badge } from '../ui/Badge';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +14,7 @@ function TruckRow({ load, onPress }: { load: FleetLoad; onPress(): void }): Reac
       icon="navigate"
       iconColor={load.status_color}
       title={load.truck_plate}
-      subtitle={joinDetails(load.site.name, load.driver_name)}
+      subtitle={`${load.site.name}\n${load.driver_name}`}
       trailing={<Badge label={load.status_name} color={load.status_color} />}
       onPress={onPress}
     >

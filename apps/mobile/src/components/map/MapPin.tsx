@@ -5,9 +5,9 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 
 const DISC_SIZE = 34;
-
-/** Google Maps draws a marker as a bitmap, which needs a fixed size. */
-export const PIN_SIZE = { width: 156, height: 58 };
+const PIN_HEIGHT = 58;
+const MAX_PIN_WIDTH = 156;
+const CAPTION_CHARACTER_WIDTH = 9;
 
 export interface MapPinProps {
   icon: IconName;
@@ -20,9 +20,14 @@ export interface MapPinProps {
   dimmed?: boolean;
 }
 
-/** The centre of the disc, as fractions of `PIN_SIZE`. */
+/** Google Maps draws a marker as a bitmap of a fixed size, all of which takes taps, so it is kept narrow. */
+export function getPinSize(caption: string): { width: number; height: number } {
+  return { width: Math.min(DISC_SIZE + caption.length * CAPTION_CHARACTER_WIDTH, MAX_PIN_WIDTH), height: PIN_HEIGHT };
+}
+
+/** The centre of the disc, as fractions of the pin's size. */
 export function getPinAnchor({ captionAbove }: MapPinProps): { x: number; y: number } {
-  const discCenter = DISC_SIZE / 2 / PIN_SIZE.height;
+  const discCenter = DISC_SIZE / 2 / PIN_HEIGHT;
   return { x: 0.5, y: captionAbove ? 1 - discCenter : discCenter };
 }
 
@@ -37,7 +42,7 @@ export function MapPin({
   dimmed,
 }: MapPinProps): ReactNode {
   return (
-    <View collapsable={false} style={[styles.pin, captionAbove && styles.reversed]}>
+    <View collapsable={false} style={[styles.pin, getPinSize(caption), captionAbove && styles.reversed]}>
       <View style={[styles.disc, { backgroundColor: color }, selected && styles.selected]}>
         {dimmed && <View style={[StyleSheet.absoluteFill, styles.dimmingLayer]} />}
         <View style={{ transform: [{ rotate: `${iconRotation}deg` }] }}>
@@ -61,7 +66,7 @@ export function MapPin({
 }
 
 const styles = StyleSheet.create({
-  pin: { ...PIN_SIZE, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  pin: { alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
   reversed: { flexDirection: 'column-reverse' },
   disc: {
     width: DISC_SIZE,

@@ -5,7 +5,7 @@ export const METERS_PER_LATITUDE_DEGREE = 111_320;
 /** About 650 m of latitude. */
 const MIN_SPAN_DEGREES = 0.006;
 /** Leaves room for the captions of the outermost markers. */
-const PADDING_FACTOR = 1.7;
+const PADDING_FACTOR = 1.5;
 
 export interface MapRegion {
   latitude: number;

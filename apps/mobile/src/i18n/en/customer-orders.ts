@@ -27,11 +27,8 @@ export const customerOrders = {
   onSite: 'On site',
   paused: 'Paused',
   pausedHint: 'until dispatch resumes the order',
-  delivered: 'Delivered',
-  onTheWay: 'On the way',
-  ordered: 'Ordered',
   load: 'Load {{seq}}',
-  ticket: 'Ticket\u00A0{{number}}',
+  ticket: 'Ticket {{number}}',
   showAllLoads: 'Show all {{count}} loads',
   loadTimes: {
     finished_at: 'Finished {{time}}',
