@@ -15,7 +15,7 @@ export interface ApiClient {
   put<Body>(path: string, body?: object): Promise<Body>;
   patch<Body>(path: string, body?: object): Promise<Body>;
   delete<Body = void>(path: string): Promise<Body>;
-  downloadFile(path: string, params?: object): Promise<Uint8Array<ArrayBuffer>>;
+  downloadFile(path: string, config?: AxiosRequestConfig): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export function createApiClient(sendRequest: SendRequest): ApiClient {
@@ -26,8 +26,8 @@ export function createApiClient(sendRequest: SendRequest): ApiClient {
     put: (url, data) => sendRequest({ method: 'put', url, data }),
     patch: (url, data) => sendRequest({ method: 'patch', url, data }),
     delete: (url) => sendRequest({ method: 'delete', url }),
-    downloadFile: async (url, params) =>
-      new Uint8Array(await sendRequest<ArrayBuffer>({ url, params, responseType: 'arraybuffer' })),
+    downloadFile: async (url, config) =>
+      new Uint8Array(await sendRequest<ArrayBuffer>({ ...config, url, responseType: 'arraybuffer' })),
   };
 }
 

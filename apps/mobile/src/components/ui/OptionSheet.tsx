@@ -8,7 +8,7 @@ import { QueryList } from './QueryList';
 import { matchesSearch, SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
 
-const MAX_UNSEARCHED_OPTION_COUNT = 8;
+const MAX_UNSEARCHED_OPTION_COUNT = 9;
 
 export interface Option<Id extends string = string> {
   id: Id;

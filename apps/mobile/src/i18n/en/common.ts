@@ -16,6 +16,8 @@ export const common = {
   openMenu: 'Open menu',
   signOut: 'Sign out',
   loading: 'Loading',
+  plant: 'Plant',
+  allPlants: 'All plants',
   noMatches: 'Nothing found',
   noMatchesHint: 'Check the spelling, or try a shorter search.',
   noOptions: 'Nothing to choose from yet',

@@ -1,3 +1,5 @@
+import { ReportsScreen } from '../../screens/manager/ReportsScreen';
+import { TodayScreen } from '../../screens/manager/TodayScreen';
 import type { ScreenComponents } from '../routes';
 
 export type ReportRoutes = {
@@ -5,4 +7,4 @@ export type ReportRoutes = {
   Reports: undefined;
 };
 
-export const reportScreens: Partial<ScreenComponents<ReportRoutes>> = {};
+export const reportScreens: ScreenComponents<ReportRoutes> = { Today: TodayScreen, Reports: ReportsScreen };
