@@ -65,7 +65,7 @@ test('a new order', async ({ openApp, server }) => {
   await saveScreenshot(page, 'order-editor-invalid');
   await tapButton(page, 'Customer');
   await tapButton(page, 'Harbor Builders');
-  await tapButton(page, 'Date and time');
+  await tapButton(page, 'Date and time on site');
   await tapButton(page, 'Done');
   await fillField(page, 'Volume', '19');
   await saveScreenshot(page, 'order-editor');

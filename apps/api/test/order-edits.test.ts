@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { getBody } from './support/api-client.ts';
 import { createCustomerFixture } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
-import { getTomorrowAt, putAssignment } from './support/order-builders.ts';
+import { postMessage } from './support/message-builders.ts';
+import { createAssignedLoad, getTomorrowAt, putAssignment } from './support/order-builders.ts';
 import {
   createPour,
   fetchOrderLoads,
@@ -11,6 +12,7 @@ import {
   startAndRejectLoad,
   startLoad,
 } from './support/pour-builders.ts';
+import { createQualityFixture, createSample } from './support/quality-builders.ts';
 
 const server = await startServerForFile();
 
@@ -168,6 +170,27 @@ it.each(['customer_id', 'site_id', 'mix_id'])('refuses another %s once a load ha
   const response = await patchOrder(pour, { [field]: otherIds[field] });
 
   expect(response.body.error.details).toMatchObject({ reason: 'order_started', fields: [{ field }] });
+});
+
+it('refuses another customer once the thread has a message', async () => {
+  const pour = await createPour(server);
+  await postMessage(pour.customerUser, pour.order.id, 'The gate code is 4711');
+  const { customer, site } = await createCustomerFixture(pour.admin, { name: 'Pennine Civils' });
+
+  const response = await patchOrder(pour, { customer_id: customer.id, site_id: site.id });
+
+  expect(response.body.error.details.reason).toBe('order_has_messages');
+});
+
+it('refuses another mix once an assigned load has a sample', async () => {
+  const fixture = await createQualityFixture(server);
+  const load = await createAssignedLoad(fixture);
+  await createSample(fixture, { load_id: load.id });
+  const mix = await getBody(fixture.admin.post('/mix-designs', { ...fixture.mix, code: 'C40/50' }));
+
+  const response = await fixture.dispatcher.patch(`/orders/${load.order_id}`, { mix_id: mix.id });
+
+  expect(response.body.error.details.reason).toBe('order_started');
 });
 
 it('accepts one of several concurrent edits of one version', async () => {

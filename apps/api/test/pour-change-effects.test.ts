@@ -163,6 +163,18 @@ describe('notifications', () => {
     expect(await fetchNotifications(pour.customerUser, 'order_changed')).toMatchObject([{ title: 'Order cancelled' }]);
   });
 
+  it('tell a driver about a new site', async () => {
+    const pour = await createPour(server);
+    await putAssignment(pour, pour.loads[0]);
+    const { body: site } = await pour.dispatcher.post('/sites', { ...pour.site, name: 'Depot Yard' });
+
+    await patchOrder(pour, { site_id: site.id });
+
+    expect(await fetchNotifications(pour.driver, 'order_changed')).toMatchObject([
+      { body: expect.stringContaining('Depot Yard') },
+    ]);
+  });
+
   it('tell a driver with two loads once about a hold', async () => {
     const pour = await createPour(server, { volume: '16', pour_rate: '4' });
     await Promise.all(pour.loads.map((load) => putAssignment(pour, load)));

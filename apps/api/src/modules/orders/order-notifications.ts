@@ -12,6 +12,7 @@ import type { CurrentUser } from '../auth/accounts.ts';
 import { getCompany } from '../company/company.queries.ts';
 import { listLoadRows } from '../loads/loads.queries.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
+import { notifyDriver } from '../trips/trip-notifications.ts';
 
 const TITLES: Record<PourChange['type'], string> = {
   edit: 'Order changed',
@@ -24,6 +25,8 @@ const TITLES: Record<PourChange['type'], string> = {
 
 /** An edit of only these fields does not concern the customer. */
 const INTERNAL_FIELDS: OrderField[] = ['plant_id', 'conflict_window_minutes', 'notes'];
+/** These fields change a driver's trip without changing the load's row. */
+const TRIP_FIELDS: OrderField[] = ['site_id', 'mix_id'];
 
 function formatArrival(load: LoadRow, timezone: string): string {
   return formatTimestamp(load.scheduled_at, timezone, "EEE d MMM 'at' HH:mm");
@@ -49,30 +52,39 @@ function notifyCustomer(transaction: Transaction, order: OrderRow, title: string
   );
 }
 
-/** Tells the customer about the change and, if it is a hold or its end, each driver who has a load left to start. */
+/** The first of `loads` for each driver. */
+function listDriversNextLoads(loads: LoadRow[]): { driverId: string; load: LoadRow }[] {
+  return loads.flatMap((load) => {
+    const isFirst = load === loads.find((other) => other.driver_id === load.driver_id);
+    return load.driver_id && isFirst ? { driverId: load.driver_id, load } : [];
+  });
+}
+
+/** Tells the customer about the change, and the drivers about what `notifyLoadChange` cannot see in their loads. */
 export async function notifyPourChange(
   transaction: Transaction,
   { timezone }: CurrentUser,
   { type, previous, current: order }: { type: PourChange['type']; previous: OrderRow; current: OrderRow },
 ): Promise<void> {
-  if (type === 'edit' && listChangedFields(previous, order).every((field) => INTERNAL_FIELDS.includes(field))) return;
+  const changedFields = listChangedFields(previous, order);
+  if (type === 'edit' && changedFields.every((field) => INTERNAL_FIELDS.includes(field))) return;
   const title = TITLES[type];
   const orderText = await describeOrder(transaction.db, order);
   const loads = listRemainingLoads(await listLoadRows(transaction.db, order));
   await notifyCustomer(transaction, order, title, `${orderText} ${describeNextLoad(order, loads[0], timezone)}`);
-  if (type !== 'hold' && type !== 'resume') return;
 
-  for (const load of loads) {
-    const isDriversNextLoad = load === loads.find((other) => other.driver_id === load.driver_id);
-    if (!load.driver_id || !isDriversNextLoad) continue;
+  const concernsDrivers =
+    type === 'hold' || type === 'resume' || changedFields.some((field) => TRIP_FIELDS.includes(field));
+  if (!concernsDrivers) return;
+  for (const { driverId, load } of listDriversNextLoads(loads)) {
     const instruction = order.on_hold
       ? 'Do not start your next load yet.'
       : `Your next load is due ${formatArrival(load, timezone)}.`;
-    await notifyUsers(
-      transaction,
-      { companyId: order.company_id, userIds: [load.driver_id] },
-      { type: 'order_changed', title, body: `${orderText} ${instruction}`, subject_type: 'load', subject_id: load.id },
-    );
+    await notifyDriver(transaction, load, driverId, {
+      type: 'order_changed',
+      title,
+      body: `${orderText} ${instruction}`,
+    });
   }
 }
 

@@ -11,16 +11,25 @@ import type { Transaction } from '../../db/transaction.ts';
 import { ApiError, createFieldError, createInvalidStateError } from '../../http/api-error.ts';
 import { assertFutureTime, assertValidEdit, getPourPlan } from './order-validation.ts';
 
+async function hasOrderRow(
+  db: Database,
+  table: 'samples' | 'messages',
+  companyId: string,
+  orderId: string,
+): Promise<boolean> {
+  const row = await db
+    .selectFrom(table)
+    .select('id')
+    .where('company_id', '=', companyId)
+    .where('order_id', '=', orderId)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** A sample proves that a load has started, even while its driver is offline and the order is still confirmed. */
 async function getEffectiveState(db: Database, { company_id, id, state }: OrderRow): Promise<OrderState> {
-  if (state !== 'confirmed') return state;
-  const sample = await db
-    .selectFrom('samples')
-    .select('id')
-    .where('company_id', '=', company_id)
-    .where('order_id', '=', id)
-    .executeTakeFirst();
-  return sample ? 'in_progress' : state;
+  return state === 'confirmed' && (await hasOrderRow(db, 'samples', company_id, id)) ? 'in_progress' : state;
 }
 
 async function assertFixedFieldsUnchanged(db: Database, order: OrderRow, values: Partial<OrderInput>): Promise<void> {
@@ -32,6 +41,13 @@ async function assertFixedFieldsUnchanged(db: Database, order: OrderRow, values:
     reason: 'order_started',
     fields: [{ field, message }],
   });
+}
+
+/** A new customer could otherwise read the previous customer's thread. */
+async function assertThreadEmpty(db: Database, { company_id, id, number }: OrderRow): Promise<void> {
+  if (await hasOrderRow(db, 'messages', company_id, id)) {
+    throw createFieldError('customer_id', 'order_has_messages', `cannot change, because order ${number} has messages`);
+  }
 }
 
 function assertVolumeCoversDispatchedLoads(volume: string, loads: LoadRow[]): void {
@@ -69,9 +85,11 @@ export async function assertValidPourChange(
   if (change.type === 'move') assertValidMove(change.minutes, loads, transaction.now);
   if (change.type === 'resume') assertFutureTime('next_arrival_at', change.next_arrival_at, transaction.now);
   if (change.type === 'edit') {
-    const { volume } = getPourPlan({ ...order, ...change.values });
+    const editedOrder = { ...order, ...change.values };
+    const { volume } = getPourPlan(editedOrder);
     await assertFixedFieldsUnchanged(transaction.db, order, change.values);
     if (volume !== order.volume) assertVolumeCoversDispatchedLoads(volume, loads);
     await assertValidEdit(transaction, order, change.values);
+    if (editedOrder.customer_id !== order.customer_id) await assertThreadEmpty(transaction.db, order);
   }
 }

@@ -1,4 +1,4 @@
-import { addDays, getDayStart, getLocalDate } from '@pourpace/shared/rules/time';
+import { getDayStart, getLocalDate } from '@pourpace/shared/rules/time';
 import { orderStateSchema, type OrderQuery, type OrderState } from '@pourpace/shared/schemas/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ function DateFilter({ filter: { state, from, to }, onChange }: OrderFiltersProps
 
   const clearDates = (): void => onChange({ state });
   const selectDay = (date: string): void => onChange({ state, from: date, to: date });
-  const selectUpcomingDays = (): void => onChange({ state, from: addDays(getToday(), 1) });
+  const selectUpcomingDays = (): void => onChange({ state, from: getToday() });
   return (
     <>
       {to && !isToday ? (

@@ -17,6 +17,7 @@ import { usePermission } from '../../hooks/use-session';
 import type { RouteProps } from '../../navigation/routes';
 
 const DETAIL_FIELDS = [
+  'customer_id',
   'mix_id',
   'plant_id',
   'pour_rate',

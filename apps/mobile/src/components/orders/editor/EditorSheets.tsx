@@ -32,7 +32,7 @@ export function ReviewSheet({ effects, onApply, onClose }: ReviewSheetProps): Re
 export function ConflictSheet({ conflict, onClose }: { conflict: EditConflict; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { previous, latest } = conflict;
-  const message = t(latest.state === 'cancelled' ? 'orders.conflict.cancelledMessage' : 'orders.conflict.message');
+  const message = t(latest.state === 'cancelled' ? 'orders.editor.stateHints.cancelled' : 'orders.conflict.message');
   return (
     <Sheet
       title={t('orders.conflict.title')}

@@ -41,7 +41,6 @@ export function DeliveryFields({ form, state }: FieldsProps): ReactNode {
   const [customerId, requestedAt] = useWatch({ control: form.control, name: ['customer_id', 'requested_at'] });
   return (
     <>
-      <SectionTitle title={t('orders.editor.delivery')} />
       <CustomerField
         {...bindField(form, 'customer_id')}
         readOnly={isOrderFieldFixed(state, 'customer_id')}
@@ -54,7 +53,6 @@ export function DeliveryFields({ form, state }: FieldsProps): ReactNode {
       />
       <DateTimeField
         {...bindField(form, 'requested_at')}
-        hint={t('orders.editor.timeHint')}
         initialValue={addMinutes(getDayEnd(getToday(), timezone), USUAL_START_MINUTES)}
         readOnly={isOrderFieldFixed(state, 'requested_at')}
       />
@@ -65,45 +63,47 @@ export function DeliveryFields({ form, state }: FieldsProps): ReactNode {
   );
 }
 
-export function ConcreteFields({ form, state, options }: FieldsProps & { options: OrderOptions }): ReactNode {
+export function ConcreteFields({ form, state, mixes }: FieldsProps & Pick<OrderOptions, 'mixes'>): ReactNode {
   const { volumeUnit } = useFormatter();
-  const { mix_id, plant_id, volume, load_size, pour_rate } = useWatch({ control: form.control });
-  const mixOptions = options.mixes
+  const { mix_id, volume, load_size, pour_rate } = useWatch({ control: form.control });
+  const mixOptions = mixes
     .filter((mix) => mix.active || mix.id === mix_id)
     .map((mix) => ({
       id: mix.id,
       label: mix.code,
       description: t('orders.editor.mixSummary', { strength: Number(mix.target_strength_mpa), slump: mix.slump_mm }),
     }));
-  const plantOptions = options.plants
-    .filter((plant) => plant.active || plant.id === plant_id)
-    .map((plant) => ({ id: plant.id, label: plant.name, description: plant.address }));
   return (
     <>
-      <SectionTitle title={t('orders.editor.concrete')} />
+      <SelectField
+        {...bindField(form, 'mix_id')}
+        icon="layers-outline"
+        options={mixOptions}
+        readOnly={isOrderFieldFixed(state, 'mix_id')}
+      />
       <Row gap="md" align="flex-start">
         <NumberField fill {...bindField(form, 'volume')} unit={volumeUnit} />
         <NumberField fill {...bindField(form, 'pour_rate')} unit={t('orders.perHour', { amount: volumeUnit })} />
       </Row>
-      {(state === 'draft' || state === 'confirmed') && <SplitPreview values={{ volume, load_size, pour_rate }} />}
-      <Row gap="md" align="flex-start">
-        <SelectField
-          fill
-          {...bindField(form, 'mix_id')}
-          options={mixOptions}
-          readOnly={isOrderFieldFixed(state, 'mix_id')}
-        />
-        <SelectField fill {...bindField(form, 'plant_id')} options={plantOptions} />
-      </Row>
+      {state === 'draft' || state === 'confirmed' ? (
+        <SplitPreview values={{ volume, load_size, pour_rate }} />
+      ) : (
+        <Notice tone="info" title={t(`orderStates.${state}`)} message={t(`orders.editor.stateHints.${state}`)} />
+      )}
     </>
   );
 }
 
-export function TruckFields({ form }: Pick<FieldsProps, 'form'>): ReactNode {
+export function DispatchFields({ form, plants }: Pick<FieldsProps, 'form'> & Pick<OrderOptions, 'plants'>): ReactNode {
   const { volumeUnit } = useFormatter();
+  const plantId = useWatch({ control: form.control, name: 'plant_id' });
+  const plantOptions = plants
+    .filter((plant) => plant.active || plant.id === plantId)
+    .map((plant) => ({ id: plant.id, label: plant.name, description: plant.address }));
   return (
     <>
-      <SectionTitle title={t('orders.editor.trucks')} />
+      <SectionTitle title={t('orders.editor.dispatch')} />
+      <SelectField {...bindField(form, 'plant_id')} icon="business-outline" options={plantOptions} />
       <Row gap="md" align="flex-start">
         <NumberField fill {...bindField(form, 'load_size')} unit={volumeUnit} />
         <NumberField fill {...bindField(form, 'conflict_window_minutes')} unit={t('orders.minuteUnit')} />

@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { CancelOrderButton } from '../CancelOrderButton';
 import { ConflictSheet, ReviewSheet } from './EditorSheets';
-import { ConcreteFields, DeliveryFields, OptionalFields, TruckFields } from './OrderFields';
+import { ConcreteFields, DeliveryFields, DispatchFields, OptionalFields } from './OrderFields';
 import { useOrderForm } from './use-order-form';
 import { useOrderSaving, type OrderSaving } from './use-order-saving';
 
@@ -66,8 +66,8 @@ export function OrderForm({ order, options }: { order?: Order; options: OrderOpt
       footer={footer}
     >
       <DeliveryFields form={form} state={state} />
-      <ConcreteFields form={form} state={state} options={options} />
-      <TruckFields form={form} />
+      <ConcreteFields form={form} state={state} mixes={options.mixes} />
+      <DispatchFields form={form} plants={options.plants} />
       <OptionalFields form={form} />
       {!baseOrder && <Button variant="text" label={t('common.cancel')} onPress={navigation.goBack} />}
       {baseOrder && CANCELLABLE_ORDER_STATES.includes(state) && (

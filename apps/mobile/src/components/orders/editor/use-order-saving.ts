@@ -1,5 +1,5 @@
 import { countAffectedLoads } from '@pourpace/shared/rules/load-effects';
-import { listChangedFields } from '@pourpace/shared/rules/order-changes';
+import { isOrderFieldFixed, listChangedFields } from '@pourpace/shared/rules/order-changes';
 import type { Order, OrderInput } from '@pourpace/shared/schemas/orders';
 import type { LoadEffects } from '@pourpace/shared/schemas/pour-changes';
 import { useState } from 'react';
@@ -62,7 +62,7 @@ export function useOrderSaving(
     onSaved(orderId);
   }
 
-  /** Copies the other user's changes into the fields that this user has not changed. */
+  /** Copies the latest values into the fields that this user has not changed or can no longer change. */
   async function mergeLatestOrder(previous: Order, values: OrderInput): Promise<void> {
     const latest = await reloadOrder();
     const isAlreadySaved =
@@ -71,8 +71,9 @@ export function useOrderSaving(
     if (isAlreadySaved) return finishSaving(latest, previous.state === 'draft' ? 'confirmed' : 'changesSaved');
 
     const editedFields = listChangedFields(previous, values);
-    for (const field of listChangedFields(previous, latest)) {
-      if (!editedFields.includes(field)) form.resetField(field, { defaultValue: latest[field] });
+    for (const field of listChangedFields(latest, values)) {
+      const keepsInput = editedFields.includes(field) && !isOrderFieldFixed(latest.state, field);
+      if (!keepsInput) form.resetField(field, { defaultValue: latest[field] });
     }
     setBaseOrder(latest);
     setConflict({ previous, latest });
@@ -89,16 +90,22 @@ export function useOrderSaving(
     });
   }
 
+  /** The schema accepts a draft's empty fields, so they are marked after it has set its own errors. */
+  async function confirmDraft(): Promise<void> {
+    const emptyFields = FIELDS_REQUIRED_TO_CONFIRM.filter((field) => !form.getValues(field));
+    const submitForm = createSaveHandler(async (values) => {
+      if (emptyFields.length === 0) finishSaving(await confirmOrder(await storeValues(values)), 'confirmed');
+    });
+    await submitForm();
+    for (const field of emptyFields) form.setError(field, { message: t('form.required') });
+  }
+
   return {
     baseOrder,
     pendingEffects,
     conflict,
     saveDraft: createSaveHandler(async (values) => finishSaving(await storeValues(values), 'draftSaved')),
-    confirmDraft: createSaveHandler(async (values) => {
-      const emptyFields = FIELDS_REQUIRED_TO_CONFIRM.filter((field) => !values[field]);
-      for (const field of emptyFields) form.setError(field, { message: t('form.required') });
-      if (emptyFields.length === 0) finishSaving(await confirmOrder(await storeValues(values)), 'confirmed');
-    }),
+    confirmDraft,
     reviewChanges: createSaveHandler(async (values) => {
       const effects = await checkPourChange({ type: 'edit', values, version: baseOrder?.version });
       if (countAffectedLoads(effects) > 0) setPendingEffects(effects);
