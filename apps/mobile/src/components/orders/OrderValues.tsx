@@ -10,7 +10,7 @@ import { DetailRow } from '../ui/Figure';
 import { Column } from '../ui/Layout';
 import { SectionTitle } from '../ui/SectionTitle';
 
-export type DisplayedField = OrderField | 'state';
+type DisplayedField = OrderField | 'state';
 
 function formatOrderValues(order: Order, { formatVolume, formatDateTime }: Formatter): Record<DisplayedField, string> {
   return {

@@ -33,7 +33,7 @@ export function SplitPreview({ values }: { values: Record<'volume' | 'load_size'
   return (
     <Notice
       tone="info"
-      icon="bus-outline"
+      icon="cube-outline"
       title={t('orders.editor.split', { count: volumes.length, volumes: describeVolumes(volumes, loadSize), interval })}
       message={t('orders.editor.pourDuration', { duration })}
     />
