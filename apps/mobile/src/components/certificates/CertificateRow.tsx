@@ -12,6 +12,7 @@ import { getCertificateAppearance } from './certificate-appearance';
 
 interface CertificateRowProps {
   certificate: CertificateSummary;
+  /** For a list that spans several orders. */
   showsOrder?: boolean;
 }
 
@@ -19,20 +20,20 @@ export function CertificateRow({ certificate, showsOrder }: CertificateRowProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatter();
-  const { id, number, issued_at, created_at, site_name, mix_code, order_number } = certificate;
+  const { id, number, issued_at, created_at, site_name, mix_code, order_number, customer_name } = certificate;
   const { label, color, icon } = getCertificateAppearance(certificate);
   return (
     <ListRow
       icon={icon}
       iconColor={color}
-      title={number ?? t('certificates.notIssued')}
-      subtitle={formatDay(issued_at ?? created_at)}
+      title={showsOrder ? site_name : (number ?? t('certificates.notIssued'))}
+      subtitle={joinDetails(showsOrder && number, formatDay(issued_at ?? created_at))}
       trailing={<Badge label={label} color={color} />}
       onPress={() => navigation.dispatch(StackActions.push('Certificate', { certificateId: id }))}
     >
       {showsOrder && (
-        <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
-          {joinDetails(site_name, mix_code, t('certificates.order', { number: order_number }))}
+        <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
+          {joinDetails(t('certificates.order', { number: order_number }), mix_code, customer_name)}
         </AppText>
       )}
     </ListRow>

@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
   paper: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: PRINT_COLORS.paper },
   banner: { padding: spacing.md, borderRadius: radii.tile },
   fields: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  field: { paddingRight: spacing.xs },
+  field: { paddingRight: spacing.sm },
   tableRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: PRINT_COLORS.rule },
 });

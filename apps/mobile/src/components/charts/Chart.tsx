@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { CategoryAxis, ValueAxis } from './Axes';
 import { calculateAxisTicks } from './axis-ticks';
@@ -38,7 +38,8 @@ export function Chart({
   const plot = createPlotArea({ width, height: HEIGHT }, ticks, categoryLabels.length);
   const selectIndex = (index: number): void => onSelect(Math.min(Math.max(index, 0), categoryLabels.length - 1));
   return (
-    <Pressable
+    <View
+      accessible
       accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={selectionText}
@@ -46,7 +47,10 @@ export function Chart({
       onAccessibilityAction={({ nativeEvent }) =>
         selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
-      onPressIn={({ nativeEvent }) => selectIndex(Math.floor((nativeEvent.locationX - plot.left) / plot.bandWidth))}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent }) =>
+        selectIndex(Math.floor((nativeEvent.locationX - plot.left) / plot.bandWidth))
+      }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View aria-hidden style={styles.drawing}>
@@ -58,7 +62,7 @@ export function Chart({
           </Svg>
         )}
       </View>
-    </Pressable>
+    </View>
   );
 }
 

@@ -101,7 +101,7 @@ export const quality = {
 
   mixStrength: {
     title: 'Strength chart',
-    openHint: 'Recent samples of {{mix}} against the target',
+    openHint: '{{mix}} against its target',
     sampleCount_one: '1 sample',
     sampleCount_other: '{{count}} samples',
     chartLabel: 'Mean strength of each sample',

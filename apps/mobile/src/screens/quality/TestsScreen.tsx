@@ -39,8 +39,7 @@ function SpecimenList({ state }: { state: SpecimenState }): ReactNode {
           <SpecimenRow
             specimen={specimen}
             subtitle={joinDetails(
-              state !== 'due' && formatAge(specimen.age_days),
-              specimen.mix_code,
+              state === 'due' ? specimen.mix_code : formatAge(specimen.age_days),
               specimen.site_name,
             )}
             onPress={() => openSpecimen(specimen)}
