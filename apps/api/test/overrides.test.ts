@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createCompanyFixture, createUser } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
+import { fetchNotifications } from './support/message-builders.ts';
 import { advanceLoad, createAssignedLoad, createLoadAtStatus, fetchTrip, postStep } from './support/order-builders.ts';
-import { connectSocket } from './support/sockets.ts';
 import {
   postCancellation,
   postOverride,
@@ -38,15 +38,11 @@ describe('a refused step', () => {
   });
 
   it('notifies the dispatcher once, however many steps follow it', async () => {
-    const fixture = await createCompanyFixture(server);
-    const load = await createLoadAtStatus(fixture, 'Departure');
-    const dispatcherSocket = await connectSocket(fixture.dispatcher);
+    const { fixture, load } = await createRefusedArrival();
 
-    await postStepOutsideGeofence(fixture, load, 'On site');
     await syncOfflineSteps(fixture, load, ['Pouring', 'Delivered']);
 
-    const socketEvents = await dispatcherSocket.flushEvents(server);
-    expect(socketEvents.filter(({ payload }) => payload.type === 'override_requested')).toHaveLength(1);
+    expect(await fetchNotifications(fixture.dispatcher, 'override_requested')).toHaveLength(1);
   });
 
   it("does not block the driver's next load", async () => {
@@ -95,6 +91,16 @@ describe('an override', () => {
     const response = await postOverride(fixture, event);
 
     expect(response.body).toMatchObject({ overridden_by_name: 'Dana Dispatch', override_reason: 'Confirmed by phone' });
+  });
+
+  it('notifies the driver', async () => {
+    const { fixture, event } = await createRefusedArrival();
+
+    await postOverride(fixture, event);
+
+    expect(await fetchNotifications(fixture.driver, 'override_decided')).toMatchObject([
+      { title: '“On site” approved' },
+    ]);
   });
 
   it('makes a retry of the refused request succeed', async () => {

@@ -96,10 +96,7 @@ describe('saving the list', () => {
 
     await putStatuses(fixture.admin, insertWashing(fixture.statuses));
 
-    expect(await driverSocket.flushEvents(server)).toContainEqual({
-      name: 'dispatch:update',
-      payload: { order_id: null },
-    });
+    expect(await driverSocket.waitForEvent('dispatch:update')).toEqual({ order_id: null });
   });
 });
 

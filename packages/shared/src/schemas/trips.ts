@@ -78,7 +78,7 @@ interface TripOrder {
   customer_name: string;
   purchase_order: string;
   volume: string;
-  /** The volume of this load and the earlier ones that are neither cancelled nor rejected. */
+  /** The volume of the order's loads up to and including this one, except cancelled and rejected ones. */
   cumulative_volume: string;
   on_hold: boolean;
   notes: string;

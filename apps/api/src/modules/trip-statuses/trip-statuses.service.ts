@@ -59,7 +59,7 @@ export function saveWorkflow(
     const { workflow_version: currentVersion } = await lockCompany(db, company_id);
     if (input.workflow_version !== currentVersion) {
       const message = `workflow_version is ${input.workflow_version}; the current version is ${currentVersion}`;
-      throw new ApiError('version_conflict', message);
+      throw new ApiError('version_conflict', message, { reason: 'workflow_changed' });
     }
 
     const { items: currentStatuses } = await getWorkflow(db, company_id, currentVersion);

@@ -17,10 +17,9 @@ type TripRecords = Pick<Trip, 'id' | 'order' | 'plant' | 'site' | 'mix'>;
 
 function listTripRecords(db: Database, companyId: string, loadIds: string[]): Promise<TripRecords[]> {
   // Decimals are cast to text, because JSON would make them floating-point numbers.
-  const cumulativeVolume = sql`loads.volume + (
-    select coalesce(sum(earlier.volume), 0) from loads earlier
-    where earlier.order_id = loads.order_id and earlier.seq < loads.seq
-      and earlier.state not in ('cancelled', 'rejected'))`;
+  const cumulativeVolume = sql`select coalesce(sum(counted.volume), 0.00) from loads counted
+    where counted.order_id = loads.order_id and counted.seq <= loads.seq
+      and counted.state not in ('cancelled', 'rejected')`;
   const order = sql<Trip['order']>`jsonb_build_object(
     'customer_name', customers.name, 'purchase_order', orders.purchase_order, 'on_hold', orders.on_hold,
     'notes', orders.notes, 'volume', orders.volume::text, 'cumulative_volume', (${cumulativeVolume})::text)`;
