@@ -5,7 +5,7 @@ import { colors } from '../../theme/theme';
 import { Badge } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 
-type LoadProgress = Pick<Load, 'state' | 'status_name' | 'status_color'>;
+export type LoadProgress = Pick<Load, 'state'> & Partial<Pick<Load, 'status_name' | 'status_color'>>;
 
 interface LoadAppearance {
   label: string;
