@@ -18,12 +18,8 @@ async function openTruckSheet(openApp, server) {
 
 test('a downward swipe closes the truck sheet', async ({ openApp, server }) => {
   const { page, sheetTitle } = await openTruckSheet(openApp, server);
-  const { x, y } = await sheetTitle.boundingBox();
 
-  await page.mouse.move(x, y - 10);
-  await page.mouse.down();
-  await page.mouse.move(x, y + 100, { steps: 4 });
-  await page.mouse.up();
+  await sheetTitle.dragTo(page.getByText('Speed'), { steps: 8 });
 
   await expect(sheetTitle).toBeHidden();
 });

@@ -131,6 +131,16 @@ describe('the truck sheet', () => {
     expect([points[0].lat, points.at(-1).lat]).toEqual([53.51, 53.5]);
   });
 
+  it("opens the order's thread", async () => {
+    const { fixture } = await createFleet();
+    await openLiveMap(fixture.dispatcher);
+    await pressMarker(TRUCK_LABEL);
+
+    await pressButton('Message');
+
+    expect(await screen.findByText('Dispatch, drivers and the customer')).toBeOnTheScreen();
+  });
+
   it('closes when the load is delivered', async () => {
     const { fixture, load } = await createFleet();
     await openLiveMap(fixture.dispatcher);

@@ -1,6 +1,7 @@
 import { isLoadFinished } from '@pourpace/shared/rules/order-state';
 import type { FleetLoad } from '@pourpace/shared/schemas/fleet';
 import type { Load } from '@pourpace/shared/schemas/loads';
+import type { Order } from '@pourpace/shared/schemas/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
@@ -15,15 +16,26 @@ function selectCurrentLoads(loads: Load[]): Load[] {
   return loads.slice(startIndex, startIndex + COLLAPSED_LOAD_COUNT);
 }
 
+interface CustomerLoadsProps {
+  order: Order;
+  loads: Load[];
+  fleet: FleetLoad[];
+}
+
 /** An order's loads. A large pour shows only the current ones until the customer asks for all. */
-export function CustomerLoads({ loads, fleet }: { loads: Load[]; fleet: FleetLoad[] }): ReactNode {
+export function CustomerLoads({ order, loads, fleet }: CustomerLoadsProps): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleLoads = isExpanded ? loads : selectCurrentLoads(loads);
   return (
     <>
       {visibleLoads.map((load) => (
-        <CustomerLoadRow key={load.id} load={load} fleetLoad={fleet.find(({ id }) => id === load.id)} />
+        <CustomerLoadRow
+          key={load.id}
+          load={load}
+          fleetLoad={fleet.find(({ id }) => id === load.id)}
+          requestedAt={order.requested_at ?? order.created_at}
+        />
       ))}
       {visibleLoads.length < loads.length && (
         <Button

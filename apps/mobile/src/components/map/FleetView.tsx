@@ -71,7 +71,7 @@ export function FleetView({
 
   return (
     <>
-      <FleetFilters filter={filter} plants={activePlants} onChange={changeFilter} />
+      <FleetFilters filter={filter} hasSeveralPlants={activePlants.length > 1} onChange={changeFilter} />
       {showsMap && !selectedLoad && <UnlocatedTrucksNotice loads={loads} onPress={listUnlocatedTrucks} />}
       <Column fill style={showsMap && styles.mapArea}>
         {showsMap ? (

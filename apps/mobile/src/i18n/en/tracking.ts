@@ -14,8 +14,6 @@ export const tracking = {
     on_site: 'On site',
     no_signal: 'No signal',
   },
-  plant: 'Plant',
-  allPlants: 'All plants',
   noTrips: 'No trucks on a trip',
   noTripsHint: 'A truck appears here when its driver starts a load.',
   openBoard: 'Open the board',

@@ -64,7 +64,7 @@ export function CustomerOrderScreen({ route, navigation }: RouteProps<'CustomerO
                 />
               )}
               <DeliveryCard order={order} loads={loads} fleet={fleet} />
-              <CustomerLoads loads={loads} fleet={fleet} />
+              <CustomerLoads order={order} loads={loads} fleet={fleet} />
               <OrderCertificates orderId={orderId} />
               <OrderDetails order={order} />
             </ScrollBody>
