@@ -1,3 +1,4 @@
+import { addMinutes } from '@pourpace/shared/rules/time';
 import { describe, expect, it } from 'vitest';
 import { createApiClient, getBody } from './support/api-client.ts';
 import { createCompanyFixture, createFirstAdmin, generateEmail } from './support/company-fixture.ts';
@@ -73,6 +74,20 @@ describe('refresh tokens', () => {
     await postRefresh(await getBody(postRefresh(admin)));
 
     expect((await postRefresh(unusedSibling)).body.error.code).toBe('invalid_token');
+  });
+
+  it('refuses a token after 60 days', async () => {
+    const admin = await createFirstAdmin(server);
+    server.clock.setNow(addMinutes(server.clock.getNow(), 60 * 24 * 60));
+
+    expect((await postRefresh(admin)).body.error.code).toBe('invalid_token');
+  });
+
+  it("answers a deactivated user's token with no_company_access", async () => {
+    const { admin, driver } = await createCompanyFixture(server);
+    await admin.patch(`/users/${driver.id}`, { active: false });
+
+    expect((await postRefresh(driver)).body.error.code).toBe('no_company_access');
   });
 
   it('revokes the whole session at sign-out', async () => {

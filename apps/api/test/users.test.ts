@@ -177,3 +177,10 @@ describe.each([
     expect((await admin[method](`/users/${driver.id}${suffix}`, {})).status).toBe(404);
   });
 });
+
+it("does not return another company's user", async () => {
+  const { admin } = await createCompanyFixture(server);
+  const { driver } = await createCompanyFixture(server);
+
+  expect((await admin.get(`/users/${driver.id}`)).status).toBe(404);
+});

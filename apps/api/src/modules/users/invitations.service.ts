@@ -15,7 +15,7 @@ import {
 import type { CurrentUser } from '../auth/accounts.ts';
 import { startSession } from '../auth/sessions.service.ts';
 import { resolveCustomerId } from './customer-link.ts';
-import { lockUser } from './users.queries.ts';
+import { getUser, lockUser } from './users.queries.ts';
 
 function createEmailTakenError(email: string): ApiError {
   const message = `A user with email ${email} already exists`;
@@ -53,7 +53,7 @@ export function inviteUser(
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => createEmailTakenError(email));
-    const user = await lockUser(transaction.db, admin.company_id, id);
+    const user = await getUser(transaction.db, admin.company_id, id);
     return { ...user, invitation_code: await issueAccountCode(context, transaction, id, 'invitation') };
   });
 }

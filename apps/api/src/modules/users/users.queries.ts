@@ -17,6 +17,12 @@ export function selectUsers(db: Database, companyId: string): SelectQueryBuilder
     .where('company_id', '=', companyId);
 }
 
+export function getUser(db: Database, companyId: string, id: string): Promise<User> {
+  return selectUsers(db, companyId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => createNotFoundError('users', id));
+}
+
 /** Reads one of the company's users and locks the row until the transaction ends. */
 export function lockUser(db: Database, companyId: string, id: string): Promise<User> {
   return selectUsers(db, companyId)

@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
 import { createSinglePage } from '../../http/pagination.ts';
 import { inviteUser, resendInvitation } from './invitations.service.ts';
+import { getUser } from './users.queries.ts';
 import { deleteUser, issueResetCode, listUsers, updateUser } from './users.service.ts';
 
 export function createUsersRouter(context: ServerContext): Router {
@@ -12,6 +13,11 @@ export function createUsersRouter(context: ServerContext): Router {
 
   router.get('/users', requirePermission('settings:read'), async (request, response) => {
     response.json(createSinglePage(await listUsers(context, getCurrentUser(request))));
+  });
+
+  router.get('/users/:id', requirePermission('settings:read'), async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await getUser(context.db, getCurrentUser(request).company_id, id));
   });
 
   router.post('/users', requirePermission('settings:write'), async (request, response) => {

@@ -7,7 +7,7 @@ import { issueAccountCode } from '../auth/account-codes.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { lockCompany } from '../company/company.queries.ts';
 import { resolveCustomerId } from './customer-link.ts';
-import { lockUser, selectUsers } from './users.queries.ts';
+import { getUser, lockUser, selectUsers } from './users.queries.ts';
 
 export function listUsers({ db }: ServerContext, { company_id }: CurrentUser): Promise<User[]> {
   return selectUsers(db, company_id).orderBy('name').execute();
@@ -42,7 +42,7 @@ export async function updateUser(
       .where('id', '=', id)
       .execute();
     await assertActiveAdminExists(db, company_id);
-    return lockUser(db, company_id, id);
+    return getUser(db, company_id, id);
   });
   context.realtime.disconnectUser(id);
   return updatedUser;

@@ -6,7 +6,7 @@ import { ChoiceField } from '../form/ChoiceField';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextField';
 import type { AppForm } from '../form/use-app-form';
-import { listCountryOptions, listTimezoneOptions } from './regions';
+import { getUsualVolumeUnit, listCountryOptions, listTimezoneOptions } from './regions';
 
 interface CompanyFieldsProps {
   form: AppForm<CompanyInput>;
@@ -18,11 +18,12 @@ export function CompanyFields({ form: { control, setValue }, isVolumeUnitFixed }
   const countryOptions = useMemo(listCountryOptions, []);
   const [country, timezone] = useWatch({ control, name: ['country', 'timezone'] });
 
-  /** Selects the new country's time zone or, if it has several, leaves the choice to the user. */
-  const resetTimezone = (newCountry: string | null): void => {
+  const applyCountryDefaults = (newCountry: string | null): void => {
     if (newCountry === country) return;
+    // In a country with several time zones, the user must choose.
     const [firstZone, secondZone] = listTimezoneOptions(newCountry);
     setValue('timezone', firstZone && !secondZone ? firstZone.id : '', { shouldDirty: true });
+    if (!isVolumeUnitFixed) setValue('volume_unit', getUsualVolumeUnit(newCountry));
   };
   return (
     <>
@@ -39,7 +40,7 @@ export function CompanyFields({ form: { control, setValue }, isVolumeUnitFixed }
         label={t('company.country')}
         icon="globe-outline"
         options={countryOptions}
-        onChange={resetTimezone}
+        onChange={applyCountryDefaults}
       />
       <SelectField
         control={control}

@@ -44,7 +44,7 @@ function OpenStepRow({ step, isNext }: { step: SetupStep; isNext: boolean }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const label = t(`company.checklist.steps.${step.route}`);
-  const iconColor = isNext ? colors.accent : colors.mutedText;
+  const iconColor = isNext ? colors.accent : colors.secondaryText;
   return (
     <Touchable aria-label={label} onPress={() => navigation.navigate(step.route)} style={styles.step}>
       <Icon name={isNext ? 'radio-button-on' : 'radio-button-off'} size={24} color={iconColor} />

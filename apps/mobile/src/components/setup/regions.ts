@@ -1,4 +1,4 @@
-import type { CompanyInput } from '@pourpace/shared/schemas/company';
+import type { CompanyInput, VolumeUnit } from '@pourpace/shared/schemas/company';
 import { rawTimeZones } from '@vvo/tzdb';
 import { getCalendars, getLocales } from 'expo-localization';
 import { joinDetails } from '../../i18n/formatter';
@@ -30,10 +30,14 @@ export function listTimezoneOptions(country: string | null, selectedTimezone?: s
   return [{ id: selectedTimezone, label: getTimezoneCity(selectedTimezone) }, ...options];
 }
 
+export function getUsualVolumeUnit(country: string | null): VolumeUnit {
+  return country === 'US' ? 'yd3' : 'm3';
+}
+
 /** The country follows the phone's time zone first, because many phones outside the US have a US English locale. */
 export function getRegionDefaults(): Omit<CompanyInput, 'name'> {
   const phoneTimezone = getCalendars()[0].timeZone ?? '';
   const zone = rawTimeZones.find(({ group }) => group.includes(phoneTimezone));
   const country = zone?.countryCode ?? getLocales()[0].regionCode ?? '';
-  return { country, timezone: zone?.name ?? phoneTimezone, volume_unit: country === 'US' ? 'yd3' : 'm3' };
+  return { country, timezone: zone?.name ?? phoneTimezone, volume_unit: getUsualVolumeUnit(country) };
 }

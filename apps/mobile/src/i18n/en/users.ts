@@ -1,6 +1,6 @@
 export const users = {
   title: 'Users',
-  activeCount: '{{count}} active',
+  activeCount: '{{activeCount}} active',
   search: 'Search by name or email',
   allRoles: 'All',
   emptyTitle: 'Nobody has this role yet',

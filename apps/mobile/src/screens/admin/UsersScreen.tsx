@@ -1,6 +1,7 @@
 import { roleSchema, type Role, type User } from '@pourpace/shared/schemas/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocalSearch } from '../../components/records/use-local-search';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
@@ -9,9 +10,8 @@ import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
-import { matchesSearch, SearchBar } from '../../components/ui/SearchBar';
+import { SearchBar } from '../../components/ui/SearchBar';
 import { useUsers } from '../../hooks/use-users';
-import { joinDetails } from '../../i18n/formatter';
 import type { RouteProps } from '../../navigation/routes';
 import { colors, roleColors } from '../../theme/theme';
 
@@ -23,12 +23,11 @@ function AccessIndicator({ user }: { user: User }): ReactNode {
 }
 
 function UserRow({ user, onPress }: { user: User; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <ListRow
       leading={<Avatar name={user.name} color={user.active ? roleColors[user.role] : colors.mutedText} />}
       title={user.name}
-      subtitle={joinDetails(t(`roles.${user.role}`), user.customer_name ?? user.email)}
+      subtitle={user.customer_name ?? user.email}
       trailing={<AccessIndicator user={user} />}
       onPress={onPress}
     />
@@ -58,24 +57,33 @@ function RoleFilter({
   );
 }
 
+/** The users of `selectedRole` or, if it is null, those of every role in turn. */
+function selectUsersByRole(users: User[], selectedRole: Role | null): User[] {
+  const roles = selectedRole ? [selectedRole] : roleSchema.options;
+  return roles.flatMap((role) => users.filter((user) => user.role === role));
+}
+
 export function UsersScreen({ navigation }: RouteProps<'Users'>): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const [role, setRole] = useState<Role | null>(null);
-  const { data: users, error, refetch } = useUsers();
-  const matchingUsers = users
-    ?.filter((user) => role === null || user.role === role)
-    .filter((user) => matchesSearch(search, user.name, user.email, user.customer_name ?? undefined));
+  const usersQuery = useUsers();
+  const { query, search, onSearch } = useLocalSearch(usersQuery, (user) => [
+    user.name,
+    user.email,
+    user.customer_name ?? '',
+  ]);
+  const activeCount = usersQuery.data?.filter((user) => user.active).length ?? 0;
   return (
     <Screen
       title={t('users.title')}
-      subtitle={users && t('users.activeCount', { count: users.filter((user) => user.active).length })}
+      subtitle={usersQuery.data && t('users.activeCount', { activeCount })}
       footer={<Button label={t('users.invite')} icon="person-add" onPress={() => navigation.navigate('InviteUser')} />}
     >
-      <SearchBar placeholder={t('users.search')} onSearch={setSearch} />
+      <SearchBar placeholder={t('users.search')} onSearch={onSearch} />
       <RoleFilter selectedRole={role} onSelect={setRole} />
       <QueryList
-        query={{ data: matchingUsers, error, refetch }}
+        query={{ ...query, data: query.data && selectUsersByRole(query.data, role) }}
+        getSectionTitle={(user) => t(`users.roleGroups.${user.role}`)}
         renderItem={(user) => (
           <UserRow user={user} onPress={() => navigation.navigate('UserEditor', { userId: user.id })} />
         )}

@@ -98,7 +98,8 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { flexGrow: 1, paddingVertical: spacing.lg },
+  // Takes the spare height first, so that the fields stay in position when an error appears below them.
+  wordmark: { flexGrow: 100, maxHeight: 290, paddingVertical: spacing.lg },
   appName: { marginTop: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md, paddingHorizontal: 0 },
   footer: { flexGrow: 1 },
