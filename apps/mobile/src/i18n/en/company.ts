@@ -2,7 +2,7 @@ export const company = {
   title: 'Company',
   setupTitle: 'Company setup',
   welcome: 'Welcome, {{name}}',
-  setupMessage: 'Start with your company. Next come your plants, then a short checklist up to your first order.',
+  setupMessage: 'Start with your company. A checklist then leads to your first order.',
   create: 'Create company',
   settings: 'Company settings',
   settingsHint: 'Name, time zone and units',
@@ -40,6 +40,6 @@ export const company = {
   },
   errorReasons: {
     company_exists: 'Your company is already set up. Close and reopen the app to continue.',
-    volume_unit_fixed: 'The unit is fixed, because trucks or orders already use it.',
+    volume_unit_fixed: 'Trucks or orders use this unit, so it is fixed.',
   },
 } as const;

@@ -16,6 +16,8 @@ export const users = {
   customerAccount: 'Customer account',
   invitedNotice: 'Invited, but has not joined yet',
   deactivatedNotice: 'Deactivated and cannot sign in',
+  driverRoleNotice: 'Their loads stay assigned',
+  driverRoleHint: 'Ask a dispatcher to move any unfinished loads to another driver.',
   access: 'Access',
   deactivate: 'Deactivate',
   reactivate: 'Reactivate',
@@ -31,7 +33,7 @@ export const users = {
   roleDescriptions: {
     admin: 'Sets up the company and its users',
     dispatcher: 'Takes orders and assigns trucks',
-    driver: 'Delivers loads and reports each step',
+    driver: 'Delivers loads to the site',
     quality: 'Records samples and test results',
     manager: 'Watches the map and reads reports',
     customer: 'Follows their own orders only',

@@ -1,4 +1,5 @@
 import type { AccountCodePurpose } from '@pourpace/shared/schemas/auth';
+import type { Role } from '@pourpace/shared/schemas/users';
 import { AccountCodeScreen } from '../../screens/admin/AccountCodeScreen';
 import { CompanySettingsScreen } from '../../screens/admin/CompanySettingsScreen';
 import { CompanySetupScreen } from '../../screens/admin/CompanySetupScreen';
@@ -33,7 +34,7 @@ export type AccountRoutes = {
   CompanySettings: undefined;
   Setup: undefined;
   Users: undefined;
-  InviteUser: undefined;
+  InviteUser: { role: Role | null } | undefined;
   UserEditor: { userId: string };
   AccountCode: { purpose: AccountCodePurpose; code: string; name: string; email: string };
 };

@@ -8,13 +8,13 @@ import { RoleFields, userFormSchema } from '../../components/users/RoleFields';
 import { useInviteUser } from '../../hooks/use-users';
 import type { RouteProps } from '../../navigation/routes';
 
-export function InviteUserScreen({ navigation }: RouteProps<'InviteUser'>): ReactNode {
+export function InviteUserScreen({ route, navigation }: RouteProps<'InviteUser'>): ReactNode {
   const { t } = useTranslation();
   const inviteUser = useInviteUser();
   const { control, formState, createSubmitHandler } = useAppForm(userFormSchema, {
     name: '',
     email: '',
-    role: 'driver',
+    role: route.params?.role ?? 'driver',
     customer_id: null,
   });
   const submitInvitation = createSubmitHandler(async (invitation) => {

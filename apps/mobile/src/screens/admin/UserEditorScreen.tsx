@@ -45,6 +45,9 @@ function UserForm({ user }: { user: User }): ReactNode {
       </Card>
       <TextField control={control} name="name" label={t('users.name')} icon="person-outline" autoCapitalize="words" />
       <RoleFields control={control} />
+      {user.role === 'driver' && formState.dirtyFields.role && (
+        <Notice tone="warning" title={t('users.driverRoleNotice')} message={t('users.driverRoleHint')} />
+      )}
       {!isCurrentUser && <UserAccessActions user={user} onDeleted={() => showSuccess(t('users.deleted'))} />}
     </FormScreen>
   );

@@ -77,7 +77,13 @@ export function UsersScreen({ navigation }: RouteProps<'Users'>): ReactNode {
     <Screen
       title={t('users.title')}
       subtitle={usersQuery.data && t('users.activeCount', { activeCount })}
-      footer={<Button label={t('users.invite')} icon="person-add" onPress={() => navigation.navigate('InviteUser')} />}
+      footer={
+        <Button
+          label={t('users.invite')}
+          icon="person-add"
+          onPress={() => navigation.navigate('InviteUser', { role })}
+        />
+      }
     >
       <SearchBar placeholder={t('users.search')} onSearch={onSearch} />
       <RoleFilter selectedRole={role} onSelect={setRole} />
