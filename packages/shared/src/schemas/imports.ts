@@ -57,6 +57,7 @@ export type ImportErrorReason =
   | 'email_invalid'
   | 'coordinate_invalid'
   | 'digits_lost'
+  | 'formula_failed'
   | 'too_many_cells'
   | 'quote_misplaced'
   | 'tax_id_conflict'

@@ -79,6 +79,11 @@ function normalizeCell(text: string): string {
   return text.normalize().replace(/\s+/g, ' ').trim();
 }
 
+/** False for an empty cell and for decoration such as "-----". */
+function hasContent(value: string): boolean {
+  return /[\p{L}\p{N}]/u.test(value);
+}
+
 function repeatsHeader(values: string[], { headings }: Header): boolean {
   return headings.every((heading, index) => heading === values[index]);
 }
@@ -92,7 +97,7 @@ function parseRecords(lines: string[], header: Header): CsvRecord[] {
     step({ data, errors }, parser) {
       rowNumber += 1;
       const values = data.map(normalizeCell);
-      if (!values.some(Boolean) || repeatsHeader(values, header)) return;
+      if (!values.some(hasContent) || repeatsHeader(values, header)) return;
       records.push({ rowNumber, values, hasQuoteError: errors.length > 0 });
       if (records.length > MAX_IMPORT_ROW_COUNT) parser.abort();
     },

@@ -2,6 +2,7 @@ import { parseTypedDegrees } from '@pourpace/shared/rules/typed-coordinates';
 import { createTextSchema, type Coordinates } from '@pourpace/shared/schemas/common';
 import { customerInputSchema } from '@pourpace/shared/schemas/customers';
 import {
+  IMPORT_COLUMNS,
   SITE_COLUMNS,
   type ImportColumn,
   type ImportedCustomer,
@@ -15,6 +16,7 @@ import type { FileRow } from './customer-file.ts';
 const MAX_QUOTED_VALUE_LENGTH = 60;
 /** Excel saves a long number as "4.41615E+11" unless its column is formatted as text. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|NUM!|DIV\/0!|NULL!)$/;
 
 export interface ValidRow {
   rowNumber: number;
@@ -75,6 +77,13 @@ function getErrorReason(issue: z.core.$ZodIssue): ImportErrorReason {
   }
 }
 
+function findFormulaError({ rowNumber, cells }: FileRow): ImportError | null {
+  const field = IMPORT_COLUMNS.find((column) => FORMULA_ERROR_PATTERN.test(cells[column]));
+  if (!field) return null;
+  const value = cells[field];
+  return { row: rowNumber, field, reason: 'formula_failed', message: `${field}: ${value} is a formula error`, value };
+}
+
 function convertIssue({ rowNumber, cells }: FileRow, issue: z.core.$ZodIssue): ImportError {
   const field = issue.path[0] as ImportColumn;
   const value = cells[field].slice(0, MAX_QUOTED_VALUE_LENGTH);
@@ -88,7 +97,9 @@ export function validateRows(fileRows: FileRow[]): { rows: ValidRow[]; errors: I
   for (const fileRow of fileRows) {
     const hasSite = SITE_COLUMNS.some((column) => fileRow.cells[column] !== '');
     const result = (hasSite ? rowWithSiteSchema : rowWithoutSiteSchema).safeParse(fileRow.cells);
-    if (result.success) rows.push({ rowNumber: fileRow.rowNumber, customer: result.data });
+    const formulaError = findFormulaError(fileRow);
+    if (formulaError) errors.push(formulaError);
+    else if (result.success) rows.push({ rowNumber: fileRow.rowNumber, customer: result.data });
     else errors.push(...result.error.issues.map((issue) => convertIssue(fileRow, issue)));
   }
   return { rows, errors };
