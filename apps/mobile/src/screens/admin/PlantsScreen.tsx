@@ -34,7 +34,7 @@ export function PlantsScreen({ navigation }: RouteProps<'Plants'>): ReactNode {
         renderItem={(plant) => (
           <RecordRow
             icon="business"
-            color={colors.violet}
+            color={colors.accent}
             title={plant.name}
             subtitle={plant.address}
             active={plant.active}

@@ -27,7 +27,7 @@ export function TestStandardsScreen({ navigation }: RouteProps<'TestStandards'>)
         renderItem={({ id, code, specimen, ages_days, acceptance_pct, active }) => (
           <RecordRow
             icon={specimen === 'cube' ? 'cube' : 'server'}
-            color={colors.info}
+            color={colors.teal}
             title={code}
             subtitle={t('masterData.standards.summary', { ages: ages_days.join(', '), percent: acceptance_pct })}
             figure={t(`masterData.standards.specimens.${specimen}`)}
