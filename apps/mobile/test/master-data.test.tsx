@@ -113,7 +113,7 @@ it('returns to the list after deleting a customer', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Harbor Builders')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Elm Homes')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Elm Homes')).not.toBeOnTheScreen());
 });
 
 it('says when a search has no match', async () => {

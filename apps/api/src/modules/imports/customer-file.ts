@@ -18,6 +18,8 @@ export interface FileRow {
   cells: Record<ImportColumn, string>;
 }
 
+const EMPTY_CELLS = Object.fromEntries(IMPORT_COLUMNS.map((column) => [column, ''])) as FileRow['cells'];
+
 interface CustomerFile {
   rows: FileRow[];
   /** One for each row that could not be split into the header's columns. */
@@ -126,8 +128,12 @@ function findSyntaxError({ rowNumber, values, hasQuoteError }: CsvRecord, { head
 }
 
 function createFileRow({ rowNumber, values }: CsvRecord, { columns }: Header): FileRow {
-  const entries = IMPORT_COLUMNS.map((column) => [column, values[columns.indexOf(column)] ?? '']);
-  return { rowNumber, cells: Object.fromEntries(entries) };
+  const cells = { ...EMPTY_CELLS };
+  for (const [index, value] of values.entries()) {
+    const column = columns[index];
+    if (column) cells[column] = value;
+  }
+  return { rowNumber, cells };
 }
 
 /** Splits a CSV file into rows of named cells. A file without a header, without rows or with too many is refused. */
