@@ -96,3 +96,14 @@ test('a deactivated site with long names', async ({ openApp, server }) => {
   await page.getByRole('button', { name: 'Reactivate' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'site-editor-end');
 });
+
+test('the customer and site pickers', async ({ openApp, seedLogins }) => {
+  const page = await openApp(seedLogins.dispatcher);
+  await openMenuItem(page, 'Orders');
+  await tapButton(page, 'New order');
+  await tapButton(page, 'Customer');
+  await saveScreenshot(page, 'customer-picker');
+  await tapButton(page, /^Harbor Builders/);
+  await tapButton(page, 'Site');
+  await saveScreenshot(page, 'site-picker');
+});

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../../api/test/support/api-client.ts';
 import { createCompanyFixture, createUser } from '../../api/test/support/company-fixture.ts';
 import { createAssignedLoad, createDraftOrder } from '../../api/test/support/order-builders.ts';
+import { MENUS_BY_ROLE } from '../src/navigation/menus';
 import { enterText, openMenuItem, pressButton, selectOption } from './support/actions';
 import { api } from './support/api';
 import { launchApp } from './support/phone';
@@ -124,4 +125,40 @@ it('says when a search has no match', async () => {
   await enterText('Search mixes', 'C99');
 
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+});
+
+it('keeps typed input when the record is refetched', async () => {
+  const { admin } = await createCompanyFixture(api);
+  const { runtime } = await openRecord(admin, 'Customers', 'Harbor Builders');
+  await pressButton('Edit');
+  await enterText('Tax ID', 'GB 123');
+
+  await act(() => runtime.queryClient.invalidateQueries());
+
+  expect(await screen.findByLabelText('Tax ID')).toHaveDisplayValue('GB 123');
+});
+
+it('shows a record read-only to a role without the write permission', async () => {
+  const { admin } = await createCompanyFixture(api);
+  jest.replaceProperty(MENUS_BY_ROLE.manager, 'otherScreens', ['Customers']);
+  await launchApp(await createUser(admin, 'manager'));
+  await openMenuItem('Customers');
+  await pressButton(/Harbor Builders/);
+
+  await pressButton(/Harbor Tower/);
+
+  expect(await screen.findByLabelText('Site name')).toHaveProp('readOnly', true);
+  expect(screen.queryByRole('button', { name: /Save|Delete|Deactivate|My location/ })).not.toBeOnTheScreen();
+});
+
+it('selects a customer that is added from the picker', async () => {
+  const { dispatcher } = await createCompanyFixture(api);
+  await launchApp(dispatcher);
+  await openMenuItem('Orders');
+  await pressButton('New order');
+
+  await selectOption('Customer', 'Add customer');
+  await saveRecord({ 'Customer name': 'Elm Homes' });
+
+  expect(screen.getByRole('button', { name: 'Customer' })).toHaveTextContent(/Elm Homes/);
 });

@@ -24,15 +24,15 @@ export function useDeactivationCheck(): DeactivationCheck {
 
   function describeLoad(load: Load): string {
     const timing = load.state === 'active' ? t('loadStates.active') : formatDateTime(load.scheduled_at);
-    return `• ${joinDetails(timing, load.site_name, load.order_number)}`;
+    return `${joinDetails(load.site_name, load.order_number)}\n${timing}`;
   }
 
   function describeLoads(name: string, loads: Load[]): string {
     if (loads.length === 0) return t('masterData.deactivation.noLoads', { name });
-    const lines = loads.slice(0, MAX_LISTED_LOAD_COUNT).map(describeLoad);
-    const unlistedCount = loads.length - lines.length;
-    if (unlistedCount > 0) lines.push(t('masterData.deactivation.moreLoads', { count: unlistedCount }));
-    return `${t('masterData.deactivation.loads', { name, count: loads.length })}\n\n${lines.join('\n')}`;
+    const paragraphs = loads.slice(0, MAX_LISTED_LOAD_COUNT).map(describeLoad);
+    const unlistedCount = loads.length - paragraphs.length;
+    if (unlistedCount > 0) paragraphs.push(t('masterData.deactivation.moreLoads', { count: unlistedCount }));
+    return [t('masterData.deactivation.loads', { name, count: loads.length }), ...paragraphs].join('\n\n');
   }
 
   return {

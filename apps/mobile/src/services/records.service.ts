@@ -1,7 +1,8 @@
 import type { ApiClient } from './api-client';
 
 /** The collections that share the same read, create, update and delete endpoints. */
-export type RecordPath = '/plants' | '/trucks' | '/customers' | '/sites' | '/mix-designs' | '/test-standards';
+export type RecordPath =
+  '/plants' | '/trucks' | '/customers' | '/sites' | '/mix-designs' | '/test-standards' | '/users';
 
 export function fetchRecord<Item>(api: ApiClient, path: RecordPath, id: string): Promise<Item> {
   return api.get(`${path}/${id}`);

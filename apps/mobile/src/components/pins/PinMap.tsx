@@ -14,6 +14,8 @@ import { usePin, useSetPin, type PinValues } from './pin-form';
 
 /** Without a pin, the map shows this distance around the company's plants. */
 const DELIVERY_AREA_METERS = 8000;
+/** The map zooms in steps of this radius, so that the circle visibly grows and shrinks between them. */
+const ZOOM_STEP_METERS = 300;
 
 export interface PinMapProps {
   kind: 'plant' | 'site';
@@ -31,8 +33,10 @@ export function PinMap({ kind, readOnly }: PinMapProps): ReactNode {
   const { data: plants } = usePlants();
 
   const visibleCoordinates = useMemo(() => {
-    if (pin) return getGeofenceCorners(pin);
-    return (plants ?? []).flatMap((plant) => getGeofenceCorners({ ...plant, geofence_m: DELIVERY_AREA_METERS }));
+    if (!pin)
+      return (plants ?? []).flatMap((plant) => getGeofenceCorners({ ...plant, geofence_m: DELIVERY_AREA_METERS }));
+    const stepCount = Math.max(1, Math.ceil(pin.geofence_m / ZOOM_STEP_METERS));
+    return getGeofenceCorners({ ...pin, geofence_m: stepCount * ZOOM_STEP_METERS });
   }, [pin, plants]);
   useEffect(() => {
     mapRef.current?.fitToCoordinates(visibleCoordinates);

@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeleteRecord, useUpdateRecord, type MasterRecord } from '../../hooks/use-records';
@@ -19,24 +18,11 @@ interface RecordActionsProps {
   onDeleted(): void;
 }
 
-/** Calls `onClose` once `isDeleted`. The form is reset first, so that leaving does not ask about unsaved input. */
-function useCloseAfterDeletion(isDeleted: boolean, onClose: () => void): void {
-  const closeEditor = useEffectEvent(onClose);
-  const { reset } = useFormContext();
-  const hasUnsavedInput = Object.keys(useFormState().dirtyFields).length > 0;
-  useEffect(() => {
-    if (!isDeleted) return;
-    if (hasUnsavedInput) reset();
-    else closeEditor();
-  }, [isDeleted, hasUnsavedInput, reset]);
-}
-
 /** Deactivate or Reactivate, and Delete. Deleting a referenced record offers to deactivate it instead. */
 export function RecordActions({ path, record, name, confirmDeactivation, onDeleted }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
   const update = useUpdateRecord(path);
   const deletion = useDeleteRecord(path);
-  useCloseAfterDeletion(deletion.isSuccess, onDeleted);
 
   async function setActive(active: boolean): Promise<void> {
     await update.mutateAsync({ id: record.id, changes: { active } });
@@ -53,6 +39,7 @@ export function RecordActions({ path, record, name, confirmDeactivation, onDelet
     try {
       await deletion.mutateAsync(record.id);
       showSuccess(t('masterData.wasDeleted', { name }));
+      onDeleted();
     } catch (error) {
       if (!hasErrorCode(error, 'record_in_use') || !record.active) throw error;
       if (!(await offerDeactivation(name, error))) return;

@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { showSuccess } from '../ui/Toast';
 import { RecordActions } from './RecordActions';
+import { useCloseForm } from './use-close-form';
 
 interface RecordFormScreenProps<Input extends FieldValues, Output extends FieldValues> {
   form: AppForm<Input, Output>;
@@ -46,6 +47,7 @@ export function RecordFormScreen<Input extends FieldValues, Output extends Field
   const navigation = useNavigation();
   const creation = useCreateRecord(path);
   const update = useUpdateRecord(path);
+  const closeForm = useCloseForm(form, onDeleted ?? navigation.goBack);
 
   const saveRecord = form.createSubmitHandler(async (values) => {
     const savedRecord = record
@@ -73,7 +75,7 @@ export function RecordFormScreen<Input extends FieldValues, Output extends Field
             record={record}
             name={title}
             confirmDeactivation={confirmDeactivation}
-            onDeleted={onDeleted ?? navigation.goBack}
+            onDeleted={closeForm}
           />
         )}
       </FormScreen>

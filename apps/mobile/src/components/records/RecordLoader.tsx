@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { QueryContent, type QueryState } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 
@@ -7,13 +7,17 @@ interface RecordLoaderProps<Item> {
   title: string;
   /** Undefined for a new record, which `children` then receives as undefined. */
   id: string | undefined;
-  query: QueryState<Item> & { isFetchedAfterMount: boolean; isFetching: boolean };
+  query: QueryState<Item> & { isFetching: boolean };
   children(record: Item | undefined): ReactNode;
 }
 
 /** Shows an editor once its record is current, because a form reads its default values only when it mounts. */
 export function RecordLoader<Item>({ title, id, query, children }: RecordLoaderProps<Item>): ReactNode {
-  const record = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  // Stays true, so that a later refetch does not unmount the form and lose its input.
+  const [hasSettled, setHasSettled] = useState(false);
+  if (!hasSettled && !query.isFetching) setHasSettled(true);
+
+  const record = hasSettled ? query.data : undefined;
   if (!id || record) return children(record);
   return (
     <Screen title={title}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { QueryList, type ListQueryState } from '../ui/QueryList';
@@ -13,6 +13,8 @@ export interface SearchedQuery<Item> {
 
 interface SearchableListProps<Item> extends SearchedQuery<Item> {
   searchLabel: string;
+  /** The search bar appears once the list has had this many items. */
+  minSearchableCount?: number;
   renderItem(item: Item): ReactNode;
   /** Shown when the list is empty without a search. */
   empty: EmptyStateProps;
@@ -24,14 +26,18 @@ export function SearchableList<Item extends { id: string }>({
   search,
   onSearch,
   searchLabel,
+  minSearchableCount = 1,
   empty,
   header,
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const [isSearchable, setIsSearchable] = useState(false);
+  if (!isSearchable && (listProps.query.data?.length ?? 0) >= minSearchableCount) setIsSearchable(true);
+
   return (
     <>
-      <SearchBar placeholder={searchLabel} onSearch={onSearch} />
+      {isSearchable && <SearchBar placeholder={searchLabel} onSearch={onSearch} />}
       <QueryList
         {...listProps}
         header={search ? null : header}

@@ -22,7 +22,7 @@ export function confirmRecordDeactivation(name: string): Promise<boolean> {
 
 /** After a `record_in_use` error: says what uses the record, and resolves to whether to deactivate it instead. */
 export function offerDeactivation(name: string, { details }: ApiError): Promise<boolean> {
-  const usage = t(`masterData.inUse.by.${details.referenced_by}`, { defaultValue: t('masterData.inUse.by.orders') });
+  const usage = t(`masterData.inUse.by.${details.referenced_by}`, { defaultValue: t('masterData.inUse.by.other') });
   return requestConfirmation({
     title: t('masterData.inUse.title', { name }),
     message: t('masterData.inUse.message', { usage }),

@@ -29,11 +29,13 @@ export const masterData = {
     message: '{{usage}} Deactivate it instead, so that it cannot be chosen for new work.',
     /** By the table that references the record. */
     by: {
-      orders: 'Orders or loads use it.',
+      orders: 'Orders refer to this record.',
+      loads: 'Loads refer to this record.',
       sites: 'This customer has sites.',
       users: 'This customer has users who sign in.',
-      trucks: 'It is the home plant of a truck.',
-      samples: 'Samples use it.',
+      trucks: 'A truck refers to this record.',
+      samples: 'Samples refer to this record.',
+      other: 'Your history refers to this record.',
     },
   },
   plants: {

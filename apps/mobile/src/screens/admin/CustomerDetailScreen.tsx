@@ -17,6 +17,8 @@ import { useSites } from '../../hooks/use-sites';
 import type { RouteProps } from '../../navigation/routes';
 import { colors } from '../../theme/theme';
 
+const MIN_SEARCHABLE_SITE_COUNT = 4;
+
 function CustomerSites({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -28,6 +30,7 @@ function CustomerSites({ customer }: { customer: Customer }): ReactNode {
       search={search}
       onSearch={setSearch}
       searchLabel={t('masterData.sites.search')}
+      minSearchableCount={MIN_SEARCHABLE_SITE_COUNT}
       header={
         <>
           <CustomerCard customer={customer} />
