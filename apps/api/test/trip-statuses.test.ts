@@ -161,6 +161,27 @@ describe('the workflow version of a load', () => {
     expect(trip.events.map((event) => event.status_name)).toEqual(getNames(fixture.statuses));
   });
 
+  it('is not replaced by a newer one that a later event names', async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createLoadAtStatus(fixture, 'Pouring');
+    const { body: workflow } = await putStatuses(fixture.admin, insertWashing(fixture.statuses));
+
+    const response = await postStep({ ...fixture, statuses: workflow.items }, load, 'Washing', { workflow_version: 2 });
+
+    expect(response.status).toBe(404);
+  });
+
+  it("falls back to an offline phone's for a status that the dispatcher's version lacks", async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createAssignedLoad(fixture);
+    await putStatuses(fixture.admin, removeStatus(fixture.statuses, 'Loading')).expect(200);
+    await postStep({ ...fixture, driver: fixture.dispatcher }, load, 'Arrival at plant');
+
+    const response = await postStep(fixture, load, 'Loading', { offline: true, workflow_version: 1 });
+
+    expect(response.body.state).toBe('accepted');
+  });
+
   it('must exist when an event names it', async () => {
     const fixture = await createCompanyFixture(server);
     const load = await createAssignedLoad(fixture);

@@ -25,7 +25,9 @@ async function resolveStatus(
   input: StatusEventInput,
 ): Promise<{ workflow: Workflow; status: TripStatus }> {
   const phoneVersion = input.workflow_version ?? null;
-  for (const version of [tripVersion ?? phoneVersion, phoneVersion]) {
+  const isPhoneOutdated = phoneVersion !== null && tripVersion !== null && phoneVersion < tripVersion;
+  const versions = isPhoneOutdated ? [tripVersion, phoneVersion] : [tripVersion ?? phoneVersion];
+  for (const version of versions) {
     const workflow = await getWorkflow(db, companyId, version);
     const status = workflow.items.find((item) => item.id === input.status_id);
     if (status) return { workflow, status };
