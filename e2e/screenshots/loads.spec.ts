@@ -32,9 +32,6 @@ test('a running load', async ({ openApp, seedLogins }) => {
   await saveScreenshot(page, 'load');
   await scrollToSection(page, 'Notes');
   await saveScreenshot(page, 'load-end');
-  await tapButton(page, /^Record “/);
-  await saveScreenshot(page, 'load-record-step');
-  await tapButton(page, 'Close');
   await tapButton(page, 'Reject load');
   await saveScreenshot(page, 'load-reject');
 });
@@ -88,6 +85,9 @@ test('a load that has not started', async ({ openApp, server }) => {
   await openLoad(page, /Harbor Tower/);
   await scrollToSection(page, 'Notes');
   await saveScreenshot(page, 'load-assigned');
+  await tapButton(page, /^Record “/);
+  await saveScreenshot(page, 'load-record-step');
+  await tapButton(page, 'Close');
   await fixture.dispatcher.delete(`/loads/${load.id}/assignment`);
   await expect(page.getByRole('button', { name: 'Assign truck' })).toBeVisible();
   await page.getByText(/^Ticket \d/).scrollIntoViewIfNeeded();

@@ -51,12 +51,12 @@ export function LoadSummaryCard({ trip }: { trip: Trip }): ReactNode {
       <StepProgress label={t('format.stepProgress', progress)} {...progress} />
       <Row align="flex-start">
         <Figure label={t('loads.volume')} value={formatVolume(trip.volume)} />
+        <Figure label={t('loads.dueOnSite')} value={formatTime(trip.scheduled_at)} />
         {dischargeDueAt ? (
           <Figure label={t('loads.pourBy')} value={formatTime(dischargeDueAt)} />
         ) : (
           <Figure label={t('loads.loadAt')} value={formatTime(trip.loading_due_at)} />
         )}
-        <Figure label={t('loads.dueOnSite')} value={formatTime(trip.scheduled_at)} />
       </Row>
       <Row align="flex-start">
         <Figure label={t('loads.mix')} value={trip.mix.code} />

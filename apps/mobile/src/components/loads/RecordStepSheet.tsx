@@ -8,6 +8,7 @@ import uuid from 'react-native-uuid';
 import { useLoadMutations } from '../../hooks/use-loads';
 import { Field } from '../form/Field';
 import { ReasonSheet } from '../form/ReasonSheet';
+import { Card } from '../ui/Card';
 import { Chip, ChipGroup } from '../ui/Chip';
 
 const PAST_MINUTE_OPTIONS = [5, 10, 15, 30, 45, 60];
@@ -47,18 +48,22 @@ export function RecordStepSheet({ trip, status, onClose }: RecordStepSheetProps)
       onConfirm={submitStep}
       onClose={onClose}
     >
-      <Field label={t('loads.record.time')}>
-        <ChipGroup>
-          {[0, ...pastMinutes].map((minutes) => (
-            <Chip
-              key={minutes}
-              label={minutes === 0 ? t('loads.record.now') : t('loads.record.minutesAgo', { minutes })}
-              selected={minutes === minutesAgo}
-              onPress={() => setMinutesAgo(minutes)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      {pastMinutes.length > 0 && (
+        <Card>
+          <Field label={t('loads.record.time')}>
+            <ChipGroup>
+              {[0, ...pastMinutes].map((minutes) => (
+                <Chip
+                  key={minutes}
+                  label={minutes === 0 ? t('loads.record.now') : t('loads.record.minutesAgo', { minutes })}
+                  selected={minutes === minutesAgo}
+                  onPress={() => setMinutesAgo(minutes)}
+                />
+              ))}
+            </ChipGroup>
+          </Field>
+        </Card>
+      )}
     </ReasonSheet>
   );
 }
