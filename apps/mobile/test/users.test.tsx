@@ -18,6 +18,10 @@ async function startInvitation() {
   await enterText('Email', generateEmail());
 }
 
+async function findShownCode() {
+  return (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
+}
+
 describe('inviting a user', () => {
   it('shares the code that is shown', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -27,8 +31,20 @@ describe('inviting a user', () => {
 
     await pressButton('Share code');
 
-    const code = screen.getByText(/^\w{4}-\w{4}-\w{4}$/).props.children;
+    const code = await findShownCode();
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(code) });
+  });
+
+  it('shows a valid code after resending', async () => {
+    const fixture = await createCompanyFixture(api);
+    await fixture.admin.post('/users', { email: generateEmail(), role: 'driver', name: 'Nora New' });
+    await openUsers(fixture);
+    await pressButton(/Nora New/);
+
+    await pressButton('Resend with a new code');
+
+    const code = await findShownCode();
+    expect((await fixture.admin.post('/auth/preview-invitation', { code })).body.name).toBe('Nora New');
   });
 
   it('lists a new customer user as invited, with their customer account', async () => {
@@ -64,7 +80,7 @@ describe("changing a user's access", () => {
     await pressButton('Delete');
 
     await screen.findByRole('heading', { name: 'Users' });
-    expect(screen.queryByText('Dana Dispatch')).not.toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Dana Dispatch')).not.toBeOnTheScreen());
   });
 
   it('offers to deactivate a user who cannot be deleted', async () => {
@@ -75,7 +91,9 @@ describe("changing a user's access", () => {
 
     await pressButton('Delete');
     await pressButton('Delete');
-    await pressButton('Deactivate instead');
+    await screen.findByText('Dana Dispatch cannot be deleted');
+    await pressButton('Deactivate');
+    await screen.findByText('Deactivate Dana Dispatch?');
     await pressButton('Deactivate');
 
     expect(await screen.findByRole('button', { name: 'Reactivate' })).toBeOnTheScreen();

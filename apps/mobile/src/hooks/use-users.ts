@@ -1,14 +1,7 @@
 import type { AccountCodePurpose } from '@pourpace/shared/schemas/auth';
-import type { InvitedUser, User, UserChanges, UserInvitation } from '@pourpace/shared/schemas/users';
+import type { InvitedUser, User, UserInvitation } from '@pourpace/shared/schemas/users';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import {
-  deleteUser,
-  fetchUsers,
-  inviteUser,
-  issueResetCode,
-  resendInvitation,
-  updateUser,
-} from '../services/users.service';
+import { fetchUsers, inviteUser, issueResetCode, resendInvitation } from '../services/users.service';
 import { useApi } from './use-session';
 
 /** Includes the deactivated ones. */
@@ -20,16 +13,6 @@ export function useUsers(): UseQueryResult<User[]> {
 export function useInviteUser(): UseMutationResult<InvitedUser, Error, UserInvitation> {
   const api = useApi();
   return useMutation({ mutationFn: (invitation) => inviteUser(api, invitation) });
-}
-
-export function useUpdateUser(id: string): UseMutationResult<User, Error, UserChanges> {
-  const api = useApi();
-  return useMutation({ mutationFn: (changes) => updateUser(api, id, changes) });
-}
-
-export function useDeleteUser(id: string): UseMutationResult<void, Error, void> {
-  const api = useApi();
-  return useMutation({ mutationFn: () => deleteUser(api, id) });
 }
 
 export function useIssueAccountCode(id: string): UseMutationResult<string, Error, AccountCodePurpose> {

@@ -1,5 +1,5 @@
 import type { Page } from '@pourpace/shared/schemas/common';
-import type { InvitedUser, ResetCode, User, UserChanges, UserInvitation } from '@pourpace/shared/schemas/users';
+import type { InvitedUser, ResetCode, User, UserInvitation } from '@pourpace/shared/schemas/users';
 import type { ApiClient } from './api-client';
 
 export async function fetchUsers(api: ApiClient): Promise<User[]> {
@@ -8,14 +8,6 @@ export async function fetchUsers(api: ApiClient): Promise<User[]> {
 
 export function inviteUser(api: ApiClient, invitation: UserInvitation): Promise<InvitedUser> {
   return api.post('/users', invitation);
-}
-
-export function updateUser(api: ApiClient, id: string, changes: UserChanges): Promise<User> {
-  return api.patch(`/users/${id}`, changes);
-}
-
-export function deleteUser(api: ApiClient, id: string): Promise<void> {
-  return api.delete(`/users/${id}`);
 }
 
 /** Resolves to the new invitation code. */

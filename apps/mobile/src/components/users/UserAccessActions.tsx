@@ -2,11 +2,11 @@ import type { User } from '@pourpace/shared/schemas/users';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUserRemoval } from '../../hooks/use-user-removal';
+import { useDeactivationCheck } from '../../hooks/use-deactivation-check';
 import { useIssueAccountCode } from '../../hooks/use-users';
+import { requestConfirmation } from '../../store/dialog.store';
+import { RecordActions } from '../records/RecordActions';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { SectionTitle } from '../ui/SectionTitle';
 import { showError } from '../ui/Toast';
 
 function IssueCodeButton({ user: { id, name, email, joined_at } }: { user: User }): ReactNode {
@@ -33,30 +33,28 @@ interface UserAccessActionsProps {
 
 export function UserAccessActions({ user, onDeleted }: UserAccessActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { isPending, deactivateUser, reactivateUser, deleteUser } = useUserRemoval(user, onDeleted);
-  const toggleActive = user.active ? deactivateUser : reactivateUser;
+  const { confirmDeactivation } = useDeactivationCheck();
+  const { id, name, role } = user;
+
+  const confirmUserDeactivation = (): Promise<boolean> => {
+    if (role === 'driver') return confirmDeactivation({ name, driver_id: id });
+    return requestConfirmation({
+      title: t('masterData.deactivation.title', { name }),
+      message: t('users.deactivationMessage'),
+      confirmLabel: t('masterData.deactivate'),
+      destructive: true,
+    });
+  };
   return (
     <>
-      <SectionTitle title={t('users.access')} />
+      <RecordActions
+        path="/users"
+        record={user}
+        name={name}
+        confirmDeactivation={confirmUserDeactivation}
+        onDeleted={onDeleted}
+      />
       {user.active && <IssueCodeButton user={user} />}
-      <Row gap="md">
-        <Button
-          fill
-          label={t(user.active ? 'users.deactivate' : 'users.reactivate')}
-          icon={user.active ? 'pause-circle-outline' : 'play-circle-outline'}
-          variant="secondary"
-          disabled={isPending}
-          onPress={() => toggleActive().catch(showError)}
-        />
-        <Button
-          fill
-          label={t('common.delete')}
-          icon="trash-outline"
-          variant="danger"
-          disabled={isPending}
-          onPress={() => deleteUser().catch(showError)}
-        />
-      </Row>
     </>
   );
 }

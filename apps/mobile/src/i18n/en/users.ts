@@ -18,10 +18,7 @@ export const users = {
   deactivatedNotice: 'Deactivated and cannot sign in',
   driverRoleNotice: 'Their loads stay assigned',
   driverRoleHint: 'Ask a dispatcher to move any unfinished loads to another driver.',
-  access: 'Access',
-  deactivate: 'Deactivate',
-  reactivate: 'Reactivate',
-  deleted: 'User deleted',
+  deactivationMessage: 'They are signed out at once. Their records stay, and you can reactivate them later.',
   roleGroups: {
     admin: 'Admins',
     dispatcher: 'Dispatchers',
@@ -37,19 +34,6 @@ export const users = {
     quality: 'Records samples and test results',
     manager: 'Watches the map and reads reports',
     customer: 'Follows their own orders only',
-  },
-  confirmations: {
-    deactivate: {
-      title: 'Deactivate {{name}}?',
-      message: 'They are signed out at once. Their records stay, and you can reactivate them later.',
-      confirm: 'Deactivate',
-    },
-    delete: { title: 'Delete {{name}}?', message: 'Their account is removed for good.', confirm: 'Delete' },
-    deactivateInstead: {
-      title: '{{name}} cannot be deleted',
-      message: 'Orders, loads, trucks or other records name them. Deactivating keeps those and ends their access.',
-      confirm: 'Deactivate instead',
-    },
   },
   codeFor: 'For {{name}}',
   codeMailed: 'Also on its way by email',

@@ -1,10 +1,12 @@
 import type { User } from '@pourpace/shared/schemas/users';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
+import { RecordLoader } from '../../components/records/RecordLoader';
+import { useCloseForm } from '../../components/records/use-close-form';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -12,8 +14,8 @@ import { showSuccess } from '../../components/ui/Toast';
 import { RoleFields, userFormSchema } from '../../components/users/RoleFields';
 import { UserAccessActions } from '../../components/users/UserAccessActions';
 import { UserIdentity } from '../../components/users/UserIdentity';
+import { useRecord, useUpdateRecord } from '../../hooks/use-records';
 import { useProfile } from '../../hooks/use-session';
-import { useUpdateUser, useUsers } from '../../hooks/use-users';
 import type { RouteProps } from '../../navigation/routes';
 
 function AccessNotice({ user }: { user: User }): ReactNode {
@@ -26,10 +28,12 @@ function UserForm({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCurrentUser = useProfile().id === user.id;
-  const updateUser = useUpdateUser(user.id);
-  const { control, formState, createSubmitHandler } = useAppForm(userFormSchema, user);
+  const updateUser = useUpdateRecord('/users');
+  const form = useAppForm(userFormSchema, user);
+  const closeForm = useCloseForm(form, navigation.goBack);
+  const { control, formState, createSubmitHandler } = form;
   const submitChanges = createSubmitHandler(async ({ name, role, customer_id }) => {
-    await updateUser.mutateAsync({ name, role, customer_id });
+    await updateUser.mutateAsync({ id: user.id, changes: { name, role, customer_id } });
     showSuccess(t('common.saved'));
     navigation.goBack();
   });
@@ -48,16 +52,18 @@ function UserForm({ user }: { user: User }): ReactNode {
       {user.role === 'driver' && formState.dirtyFields.role && (
         <Notice tone="warning" title={t('users.driverRoleNotice')} message={t('users.driverRoleHint')} />
       )}
-      {!isCurrentUser && <UserAccessActions user={user} onDeleted={() => showSuccess(t('users.deleted'))} />}
+      {!isCurrentUser && <UserAccessActions user={user} onDeleted={closeForm} />}
     </FormScreen>
   );
 }
 
-/** Opens from the loaded list of users, and closes when its user is deleted from that list. */
-export function UserEditorScreen({ route, navigation }: RouteProps<'UserEditor'>): ReactNode {
-  const user = useUsers().data?.find(({ id }) => id === route.params.userId);
-  useEffect(() => {
-    if (!user) navigation.goBack();
-  }, [user, navigation]);
-  return user && <UserForm user={user} />;
+export function UserEditorScreen({ route }: RouteProps<'UserEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const userQuery = useRecord<User>('/users', userId);
+  return (
+    <RecordLoader title={t('users.edit')} id={userId} query={userQuery}>
+      {(user) => user && <UserForm user={user} />}
+    </RecordLoader>
+  );
 }
