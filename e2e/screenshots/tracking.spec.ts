@@ -5,6 +5,7 @@ import {
   createUser,
 } from '../../apps/api/test/support/company-fixture.ts';
 import { addTruckAndDriver, createTrackedLoad, getMinutesAgo } from '../../apps/api/test/support/fleet-builders.ts';
+import { createIssuedCertificate, createQualityFixture } from '../../apps/api/test/support/quality-builders.ts';
 import { openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -90,7 +91,15 @@ test("a customer's orders", async ({ openApp, seedLogins }) => {
   await tapButton(page, 'Back');
   await tapButton(page, 'Past');
   await saveScreenshot(page, 'customer-orders-past');
+});
+
+test('a past order with a certificate', async ({ openApp, server }) => {
+  const fixture = await createQualityFixture(server);
+  const { certificate } = await createIssuedCertificate(fixture);
+  const page = await openApp(fixture.customerUser);
+  await tapButton(page, 'Past');
   await tapButton(page, /Completed/);
+  await expect(page.getByRole('button', { name: certificate.number }).last()).toBeVisible();
   await saveScreenshot(page, 'customer-order-past');
 });
 

@@ -85,6 +85,16 @@ describe("a customer's order", () => {
     expect(await screen.findByLabelText('8.00 m³ of 19.00 m³ delivered')).toBeOnTheScreen();
   });
 
+  it('opens the ticket of a load that has started', async () => {
+    const fixture = await createCompanyFixture(api);
+    await createTrackedLoad(fixture);
+    await openCustomerOrder(fixture);
+
+    await pressButton(/Load 1/);
+
+    expect(await screen.findByRole('heading', { name: 'Delivery ticket' })).toBeOnTheScreen();
+  });
+
   it('shows every load of a large pour on request', async () => {
     const fixture = await createCompanyFixture(api);
     await createConfirmedOrder(fixture, { volume: '96' });

@@ -9,8 +9,9 @@ import {
 } from '../../api/test/support/fleet-builders.ts';
 import { advanceLoad } from '../../api/test/support/order-builders.ts';
 import { postPositions } from '../../api/test/support/position-builders.ts';
-import { enterText, pressButton, selectOption } from './support/actions';
+import { enterText, openMenuItem, pressButton, selectOption } from './support/actions';
 import { api } from './support/api';
+import { launchApp } from './support/phone';
 import { getMarkerLabels, getMarkerProps, openLiveMap, removeMapsKey } from './support/tracking';
 
 const TRUCK_LABEL = 'MX-204 · Departure';
@@ -139,6 +140,28 @@ describe('the truck sheet', () => {
     await pressButton('Message');
 
     expect(await screen.findByText('Dispatch, drivers and the customer')).toBeOnTheScreen();
+  });
+
+  it("opens the load's screen", async () => {
+    const { fixture } = await createFleet();
+    await openLiveMap(fixture.dispatcher);
+    await pressMarker(TRUCK_LABEL);
+
+    await pressButton('Open load');
+
+    expect(await screen.findByText('Arrival at plant')).toBeOnTheScreen();
+  });
+
+  it("is already open on a map that is reached from the load's screen", async () => {
+    const { fixture } = await createFleet();
+    await launchApp(fixture.admin);
+    await openMenuItem('Orders');
+    await pressButton(/Harbor Tower/);
+    await pressButton(/Load 1/);
+
+    await pressButton('Map');
+
+    expect(await screen.findByText('Open load')).toBeOnTheScreen();
   });
 
   it('closes when the load is delivered', async () => {
