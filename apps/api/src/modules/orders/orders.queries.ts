@@ -19,7 +19,7 @@ function sumLoadVolumes(state: LoadState): RawBuilder<string> {
   return sql`(select coalesce(sum(volume), 0.00) from loads where order_id = orders.id and state = ${state})`;
 }
 
-export function selectVisibleOrders(db: Database, user: CurrentUser): OrderSelection {
+function selectVisibleOrders(db: Database, user: CurrentUser): OrderSelection {
   return db
     .selectFrom('orders')
     .innerJoin('customers', 'customers.id', 'orders.customer_id')

@@ -1,11 +1,11 @@
-import { getDayStart, getLocalDate } from '@pourpace/shared/rules/time';
 import { orderStateSchema, type OrderQuery, type OrderState } from '@pourpace/shared/schemas/orders';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useDevice } from '../../hooks/use-runtime';
 import { Chip, ChipBar } from '../ui/Chip';
-import { OptionSheet, type Option } from '../ui/OptionSheet';
+import { DateChip } from '../ui/DateChip';
+import type { Option } from '../ui/OptionSheet';
+import { SelectChip } from '../ui/SelectChip';
 import { ORDER_STATE_COLORS, ORDER_STATE_ICONS } from './OrderBadge';
 
 export type OrderFilter = Pick<OrderQuery, 'state' | 'from' | 'to'>;
@@ -17,8 +17,6 @@ interface OrderFiltersProps {
 
 function StateFilter({ filter, onChange }: OrderFiltersProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedState = filter.state?.[0];
   const options: Option<OrderState | 'all'>[] = [
     { id: 'all', label: t('orders.list.allStates'), icon: 'list' },
     ...orderStateSchema.options.map((state) => ({
@@ -29,34 +27,21 @@ function StateFilter({ filter, onChange }: OrderFiltersProps): ReactNode {
     })),
   ];
   return (
-    <>
-      <Chip
-        label={selectedState ? t(`orderStates.${selectedState}`) : t('orders.list.allStates')}
-        selected={selectedState !== undefined}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('orders.list.state')}
-          options={options}
-          selectedId={selectedState ?? 'all'}
-          onSelect={(state) => onChange({ ...filter, state: state === 'all' ? undefined : [state] })}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <SelectChip
+      title={t('orders.list.state')}
+      options={options}
+      selectedId={filter.state?.[0] ?? 'all'}
+      highlighted={filter.state !== undefined}
+      onSelect={(state) => onChange({ ...filter, state: state === 'all' ? undefined : [state] })}
+    />
   );
 }
 
 /** Pressing the selected chip removes the date filter. */
 function DateFilter({ filter: { state, from, to }, onChange }: OrderFiltersProps): ReactNode {
   const { t } = useTranslation();
-  const { DateTimePicker } = useDevice();
-  const { timezone, getToday, formatDate } = useFormatter();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const today = getToday();
-  const isToday = to === today;
+  const { getToday, formatDate } = useFormatter();
+  const isToday = to === getToday();
   const isUpcoming = from !== undefined && to === undefined;
 
   const clearDates = (): void => onChange({ state });
@@ -67,7 +52,7 @@ function DateFilter({ filter: { state, from, to }, onChange }: OrderFiltersProps
       {to && !isToday ? (
         <Chip selected label={formatDate(to)} trailingIcon="close" onPress={clearDates} />
       ) : (
-        <Chip label={t('orders.list.date')} trailingIcon="chevron-down" onPress={() => setIsPickerOpen(true)} />
+        <DateChip title={t('orders.list.date')} label={t('orders.list.date')} date={getToday()} onSelect={selectDay} />
       )}
       <Chip label={t('format.today')} selected={isToday} onPress={isToday ? clearDates : () => selectDay(getToday())} />
       <Chip
@@ -75,16 +60,6 @@ function DateFilter({ filter: { state, from, to }, onChange }: OrderFiltersProps
         selected={isUpcoming}
         onPress={isUpcoming ? clearDates : selectUpcomingDays}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          title={t('orders.list.date')}
-          mode="date"
-          timezone={timezone}
-          value={getDayStart(today, timezone)}
-          onSelect={(timestamp) => selectDay(getLocalDate(timestamp, timezone))}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 }
