@@ -8,6 +8,7 @@ import { seedHistory } from './seed-history.ts';
 import { seedMessages } from './seed-messages.ts';
 import { seedPositions } from './seed-positions.ts';
 import { seedQuality } from './seed-quality.ts';
+import { seedTickets } from './seed-tickets.ts';
 import { seedWorkingDay } from './seed-working-day.ts';
 import { postPlannedSteps } from './trip-schedule.ts';
 
@@ -68,6 +69,7 @@ export async function seedDevData(
     await seedQuality(server);
   }
   await seedWorkingDay(server);
+  await seedTickets(server);
   await seedPositions(server);
   await seedMessages(server);
 }

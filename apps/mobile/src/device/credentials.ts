@@ -1,6 +1,6 @@
 import type { TokenPair } from '@pourpace/shared/schemas/auth';
 
-export interface Credentials extends TokenPair {
+interface Credentials extends TokenPair {
   user_id: string;
 }
 

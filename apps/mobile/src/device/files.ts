@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** Without an extension. */
   name: string;
   type: 'pdf' | 'csv';

@@ -1,7 +1,7 @@
 import type { Notification } from '@pourpace/shared/schemas/notifications';
 
 export type NotificationSubject = Pick<Notification, 'subject_type' | 'subject_id'>;
-export type DeviceNotification = NotificationSubject & Pick<Notification, 'id' | 'title' | 'body'>;
+type DeviceNotification = NotificationSubject & Pick<Notification, 'id' | 'title' | 'body'>;
 
 export interface NotificationService {
   /** Asks for permission if the user has not yet decided. Resolves to null without permission or a push service. */

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
-import { Screen } from '../components/ui/Screen';
 import { useUnreadCounts } from '../hooks/use-notifications';
 import { useProfile } from '../hooks/use-session';
 import { colors, fonts, spacing, typography } from '../theme/theme';
@@ -18,11 +17,6 @@ const TAB_BAR_HEIGHT = 62;
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 const Tabs = createBottomTabNavigator<SignedInRoutes>();
-
-// TODO: remove once every menu route has its screen.
-function UnbuiltScreen(): ReactNode {
-  return <Screen title="">{null}</Screen>;
-}
 
 function RoleTabs(): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +40,7 @@ function RoleTabs(): ReactNode {
         <Tabs.Screen
           key={name}
           name={name}
-          component={(signedInScreens[name] ?? UnbuiltScreen) as ComponentType}
+          component={signedInScreens[name] as ComponentType}
           options={{
             title: t(`menu.${name}`),
             tabBarAccessibilityLabel: t(`menu.${name}`),

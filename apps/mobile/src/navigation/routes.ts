@@ -26,8 +26,7 @@ export type SignedInRoutes = AccountRoutes &
 
 export type DrawerRoutes = { Tabs: NavigatorScreenParams<SignedInRoutes> };
 
-export type AppRoutes = SignedInRoutes &
-  SignedOutRoutes & { Main: NavigatorScreenParams<DrawerRoutes> | undefined; CompanySetup: undefined };
+export type AppRoutes = SignedInRoutes & SignedOutRoutes & { Main: NavigatorScreenParams<DrawerRoutes> | undefined };
 
 export interface RouteProps<Name extends keyof AppRoutes> {
   route: RouteProp<AppRoutes, Name>;

@@ -10,7 +10,7 @@ import { qualityScreens } from './routes/quality.routes';
 import { reportScreens } from './routes/reports.routes';
 import { trackingScreens } from './routes/tracking.routes';
 
-export const signedInScreens: Partial<ScreenComponents<SignedInRoutes>> = {
+export const signedInScreens: ScreenComponents<SignedInRoutes> = {
   ...accountScreens,
   ...boardScreens,
   ...driverScreens,

@@ -9,7 +9,7 @@ import { sendQueueItem } from './send-queue-item';
 const BLOCKING_FAILURE_LIMIT = 3;
 
 /** `body` is the response, or the `details` of a refusal. It runs before the item leaves `pendingItems`. */
-export type ResponseListener = (response: { item: QueueItem; body: object; isAccepted: boolean }) => unknown;
+type ResponseListener = (response: { item: QueueItem; body: object; isAccepted: boolean }) => unknown;
 
 export interface OfflineQueue {
   store: QueueStore;

@@ -1,5 +1,6 @@
-import { findCurrentTrip, projectTrips } from '../../src/offline/trip-projection';
+import { findCurrentTrip } from '../../src/offline/trip-projection';
 import { enqueueStep } from '../../src/offline/trip-writes';
+import { listSessionTrips } from '../../src/tracking/session-trips';
 import { createPhone } from './phone';
 
 /** A driver's phone with its trips cached. The app is not rendered; `tapNextStep` does what the button does. */
@@ -14,7 +15,7 @@ export function getQueueState(phone) {
 }
 
 export function getTrips(phone) {
-  return projectTrips(phone.getSession().tripCache.store.getState().trips, getQueueState(phone).pendingItems);
+  return listSessionTrips(phone.getSession());
 }
 
 /** Stores the next step of `loadId` or the current trip, and resolves to its status and time. */

@@ -9,12 +9,11 @@ import { useNow } from '../../hooks/use-now';
 import { formatDuration, joinDetails } from '../../i18n/formatter';
 import type { DriverTrip } from '../../offline/trip-projection';
 import { colors } from '../../theme/theme';
-import { LoadBadge } from '../loads/LoadBadge';
-import { AppText } from '../ui/AppText';
+import { LoadHeadline } from '../loads/LoadHeadline';
 import { Button } from '../ui/Button';
 import { HeroCard } from '../ui/Card';
 import { Figure } from '../ui/Figure';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { StepProgress } from '../ui/ProgressBar';
 import { openDialer, openDirections } from './open-external-apps';
 
@@ -81,20 +80,7 @@ export function TripCard({ trip }: { trip: DriverTrip }): ReactNode {
   const progress = { reachedCount: trip.steps.length, stepCount: trip.workflow.items.length };
   return (
     <HeroCard>
-      <Row justify="space-between">
-        <AppText variant="overline" color={colors.secondaryText}>
-          {t('driver.ticket', { number: trip.ticket_no ?? '' })}
-        </AppText>
-        <LoadBadge load={trip} />
-      </Row>
-      <Column>
-        <AppText variant="headline" numberOfLines={3}>
-          {trip.site.name}
-        </AppText>
-        <AppText variant="caption" color={colors.secondaryText}>
-          {joinDetails(trip.site.address, t('driver.due', { time: dueTime }))}
-        </AppText>
-      </Column>
+      <LoadHeadline load={trip} caption={joinDetails(trip.site.address, t('driver.due', { time: dueTime }))} />
       <StepProgress label={t('format.stepProgress', progress)} {...progress} />
       <Row align="flex-start">
         <Figure label={t('driver.volume')} value={formatVolume(trip.volume)} />

@@ -45,7 +45,7 @@ export function SyncNotices(): ReactNode {
           title={isPending ? t('sync.pendingCount', { count: pendingItems.length }) : t('common.noConnection')}
           trailing={
             <AppText variant="smallStrong" color={colors.secondaryText} align="right" style={{ maxWidth: '45%' }}>
-              {t(isPending ? 'sync.savedOnPhone' : 'sync.showingSaved')}
+              {t(isPending ? 'sync.savedOnPhone' : 'sync.reconnecting')}
             </AppText>
           }
           onPress={isPending ? openPendingSync : undefined}

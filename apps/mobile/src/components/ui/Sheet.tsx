@@ -59,11 +59,14 @@ export function Sheet({
           {fullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.section, footer ? styles.contentAboveFooter : null]}
+            >
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.section}>{footer}</View> : null}
+          {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
         </Entrance>
       </KeyboardAvoidingView>
       <DialogHost />
@@ -83,5 +86,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { padding: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
   section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
 });

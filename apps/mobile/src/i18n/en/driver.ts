@@ -69,6 +69,8 @@ export const driver = {
   rejectionLabel: 'Rejection “{{reason}}”',
 
   loadTitle: 'Load',
+  loadRemoved: 'This load is no longer yours',
+  loadRemovedHint: 'Dispatch has taken it off your list. Your current loads are under Today.',
   steps: 'Steps',
   historySubtitle: 'Your finished loads',
   noHistory: 'No finished loads yet',

@@ -2,7 +2,7 @@ export const sync = {
   title: 'Pending sync',
   pendingCount: 'Pending sync ({{count}})',
   savedOnPhone: 'Saved on this phone',
-  showingSaved: 'Showing saved data',
+  reconnecting: 'Trying to reconnect',
   refusedTitle: '{{title}} was not accepted',
   refusedMore: '{{message}} And {{count}} more.',
   refusedSection: 'Not accepted',

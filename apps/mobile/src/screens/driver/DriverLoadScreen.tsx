@@ -5,15 +5,16 @@ import { TripCard } from '../../components/driver/TripCard';
 import { TripInformation } from '../../components/driver/TripInformation';
 import { TripNotes } from '../../components/driver/TripNotes';
 import { TicketRow } from '../../components/tickets/TicketRow';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { useDriverTrips } from '../../hooks/use-driver-trips';
-import { useTrip } from '../../hooks/use-loads';
+import { useDriverTrip } from '../../hooks/use-loads';
 import type { RouteProps } from '../../navigation/routes';
-import { projectTrip, type DriverTrip } from '../../offline/trip-projection';
+import type { DriverTrip } from '../../offline/trip-projection';
+import { hasErrorCode } from '../../services/api-errors';
 
 function TripDetails({ trip }: { trip: DriverTrip }): ReactNode {
   const { t } = useTranslation();
@@ -36,19 +37,16 @@ function TripDetails({ trip }: { trip: DriverTrip }): ReactNode {
   );
 }
 
-/** A load from before today, which the phone has not cached. */
-function PastTripDetails({ loadId }: { loadId: string }): ReactNode {
-  const tripQuery = useTrip(loadId);
-  return <QueryContent query={tripQuery}>{(trip) => <TripDetails trip={projectTrip(trip, [])} />}</QueryContent>;
-}
-
 export function DriverLoadScreen({ route }: RouteProps<'DriverLoad'>): ReactNode {
   const { t } = useTranslation();
-  const { loadId } = route.params;
-  const cachedTrip = useDriverTrips().data?.find((trip) => trip.id === loadId);
+  const tripQuery = useDriverTrip(route.params.loadId);
   return (
     <Screen title={t('driver.loadTitle')}>
-      {cachedTrip ? <TripDetails trip={cachedTrip} /> : <PastTripDetails loadId={loadId} />}
+      {hasErrorCode(tripQuery.error, 'not_found') ? (
+        <EmptyState icon="swap-horizontal" title={t('driver.loadRemoved')} message={t('driver.loadRemovedHint')} />
+      ) : (
+        <QueryContent query={tripQuery}>{(trip) => <TripDetails trip={trip} />}</QueryContent>
+      )}
     </Screen>
   );
 }
