@@ -27,8 +27,14 @@ function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
   return SOCKET_ERROR_CODES.includes(code) || CONNECTION_ERROR_PATTERN.test(error.message);
 }
 
-/** Constraints are named `<table>_[company_id_]<column>_key` or `..._fkey`. */
+/** Whether PostgreSQL could not represent one of a statement's values. */
+export function isDataException(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code?.slice(0, 2) === DATA_EXCEPTION_CLASS;
+}
+
+/** Constraints are named `<table>_pkey`, `<table>_[company_id_]<column>_key` or `..._fkey`. */
 function getConstraintColumn({ table, constraint = '' }: pg.DatabaseError): string {
+  if (constraint.endsWith('_pkey')) return 'id';
   return constraint.replace(`${table}_`, '').replace(/^company_id_|_f?key$/g, '');
 }
 
@@ -57,6 +63,6 @@ export function convertDatabaseError(error: Error, httpMethod: string): ApiError
   if (isDatabaseUnavailable(error))
     return new ApiError('service_unavailable', 'The database is unavailable; retry the request');
   if (!(error instanceof pg.DatabaseError)) return null;
-  if (error.code?.startsWith(DATA_EXCEPTION_CLASS)) return new ApiError('validation_failed', error.message);
+  if (isDataException(error)) return new ApiError('validation_failed', error.message);
   return convertConstraintError(error, httpMethod);
 }

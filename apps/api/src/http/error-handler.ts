@@ -1,7 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@pourpace/shared/schemas/errors';
 import type { NextFunction, Request, Response } from 'express';
 import { ZodError } from 'zod';
-import { ApiError } from './api-error.ts';
+import { ApiError, createFieldError } from './api-error.ts';
 import { convertDatabaseError } from './database-errors.ts';
 
 const MAX_REPORTED_FIELD_COUNT = 20;
@@ -26,7 +26,7 @@ function convertError(error: RequestError, request: Request): ApiError {
     });
   }
   if (error.status === 400 || error.status === 415) {
-    return new ApiError('validation_failed', `The request's URL or body is malformed: ${error.message}`);
+    return createFieldError(error instanceof URIError ? 'path' : 'body', 'request_malformed', error.message);
   }
   return convertDatabaseError(error, request.method) ?? new ApiError('internal_error', 'Internal server error');
 }

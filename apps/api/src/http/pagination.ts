@@ -1,6 +1,7 @@
 import { idSchema, type Page, type PageQuery } from '@pourpace/shared/schemas/common';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import { createFieldError } from './api-error.ts';
+import { createFieldError, type ApiError } from './api-error.ts';
+import { isDataException } from './database-errors.ts';
 
 const UUID_LENGTH = 36;
 
@@ -13,6 +14,10 @@ interface PageOrder<Row> {
   getSortValue(row: Row): string;
 }
 
+function createCursorError(): ApiError {
+  return createFieldError('cursor', 'cursor_invalid', 'expected the next_cursor of an earlier page');
+}
+
 function encodeCursor(id: string, sortValue: string): string {
   return Buffer.from(id + sortValue).toString('base64url');
 }
@@ -20,7 +25,7 @@ function encodeCursor(id: string, sortValue: string): string {
 function decodeCursor(cursor: string): { id: string; sortValue: string } {
   const text = Buffer.from(cursor, 'base64url').toString();
   const id = idSchema.safeParse(text.slice(0, UUID_LENGTH));
-  if (!id.success) throw createFieldError('cursor', 'cursor_invalid', 'expected the next_cursor of an earlier page');
+  if (!id.success) throw createCursorError();
   return { id: id.data, sortValue: text.slice(UUID_LENGTH) };
 }
 
@@ -39,7 +44,10 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row extends 
     const operator = direction === 'asc' ? '>' : '<';
     pageQuery = pageQuery.where(sql`(${sortExpression}, ${sql.ref(idColumn)})`, operator, sql`(${sortValue}, ${id})`);
   }
-  const rows: Row[] = await pageQuery.execute();
+  const rows: Row[] = await pageQuery.execute().catch((error) => {
+    // Only PostgreSQL knows the type that the cursor's sort value must have.
+    throw cursor && isDataException(error) ? createCursorError() : error;
+  });
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return { items: rows.slice(0, limit), next_cursor: lastRow ? encodeCursor(lastRow.id, getSortValue(lastRow)) : null };
 }

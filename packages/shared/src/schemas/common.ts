@@ -3,17 +3,19 @@ import { z } from 'zod';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
+/** With the `u` flag, a surrogate pair is one code point outside this range. */
+const NUL_OR_LONE_SURROGATE_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** Trimmed text that may be empty. NUL is refused because PostgreSQL cannot store it. */
+/** Trimmed text that may be empty. It excludes the characters that PostgreSQL cannot store. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
-    .refine((text) => !text.includes('\0'), 'Expected text without a NUL character');
+    .refine((text) => !NUL_OR_LONE_SURROGATE_PATTERN.test(text), 'Expected text without NUL or a lone surrogate');
 }
 
 export const nameSchema = createTextSchema(120).min(1);
@@ -30,10 +32,10 @@ interface DecimalRange {
 
 /** A decimal within an inclusive range. The output is a string with exactly `scale` fraction digits. */
 export function createDecimalSchema({ minimum, maximum, scale }: DecimalRange): z.ZodType<string, string | number> {
-  return z.union([z.string(), z.number()], 'Expected a decimal string').transform((value, context) => {
+  return z.union([z.string(), z.number()]).transform((value, context) => {
     const input = String(value).trim();
     if (!/^-?\d{1,15}(\.\d{1,20})?$/.test(input)) {
-      context.addIssue({ code: 'invalid_format', format: 'decimal', input, message: 'Expected a decimal such as 7.5' });
+      context.addIssue({ code: 'invalid_format', format: 'decimal', input });
       return z.NEVER;
     }
     const decimal = new Decimal(input);
