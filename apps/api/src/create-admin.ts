@@ -4,6 +4,7 @@ import { systemClock } from './adapters/clock.ts';
 import { databaseConfigSchema, readConfigOrExit } from './config.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { verifyConnectionOrExit } from './db/verify-connection.ts';
 import { ApiError } from './http/api-error.ts';
 import { createLogger } from './logger.ts';
 import { inviteFirstAdmin } from './modules/users/invitations.service.ts';
@@ -17,6 +18,7 @@ if (!email.success) {
 
 const logger = createLogger('warn');
 const pool = createPool(readConfigOrExit(databaseConfigSchema).DATABASE_URL, logger);
+await verifyConnectionOrExit(pool);
 try {
   await migrateDatabase(pool, logger);
   const code = await inviteFirstAdmin(createDatabase(pool), email.data, systemClock.getNow());

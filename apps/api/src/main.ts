@@ -5,14 +5,21 @@ import { createWebhookPushSender } from './adapters/push-sender.ts';
 import { configSchema, readConfigOrExit } from './config.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
+import { verifyConnectionOrExit } from './db/verify-connection.ts';
 import { createLogger } from './logger.ts';
 import { createServer } from './server.ts';
+
+function exitWithStartupError(error: Error): never {
+  console.error(`Cannot start the server: ${error.message}`);
+  process.exit(1);
+}
 
 const config = readConfigOrExit(configSchema);
 const logger = createLogger(config.LOG_LEVEL);
 const pool = createPool(config.DATABASE_URL, logger);
 
-await migrateDatabase(pool, logger);
+await verifyConnectionOrExit(pool);
+await migrateDatabase(pool, logger).catch(exitWithStartupError);
 
 const server = await createServer({
   config,
@@ -22,10 +29,12 @@ const server = await createServer({
   mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null,
   geocoder: config.GEOCODER_URL ? createNominatimGeocoder(config.GEOCODER_URL) : null,
   pushSender: config.PUSH_WEBHOOK_URL ? createWebhookPushSender(config.PUSH_WEBHOOK_URL, createDatabase(pool)) : null,
-});
+}).catch(exitWithStartupError);
+const stopSignal = new Promise<NodeJS.Signals>((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 logger.info({ host: config.HOST, port: server.port }, 'Server listening');
 
-const signal = await new Promise<NodeJS.Signals>((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
-logger.info({ signal }, 'Server shutting down');
+logger.info({ signal: await stopSignal }, 'Server shutting down');
 await server.close();
 await pool.end();
+// After a database outage, the libraries' reconnection timers would keep the process running.
+process.exit();

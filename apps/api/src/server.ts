@@ -11,12 +11,15 @@ import { createRealtimeServer } from './realtime/realtime-server.ts';
 
 /** Longer than the 15 s between position uploads, so that a phone reuses its connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Below the 10 s after which Docker kills a stopping container. */
+const SHUTDOWN_TIMEOUT_MS = 8000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 
 export interface RunningServer {
   port: number;
   context: ServerContext;
-  /** Finishes running requests and jobs, then stops. The caller still owns the pool. */
-  close(): Promise<void>;
+  /** Finishes running jobs, and requests for up to `timeoutMs`, then stops. The caller still owns the pool. */
+  close(options?: { timeoutMs: number }): Promise<void>;
 }
 
 /** Starts HTTP, Socket.IO and the job worker on a migrated database. */
@@ -35,15 +38,19 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ru
 
   const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   realtime.attachTo(httpServer);
-  const jobWorker = await startJobWorker(context);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const jobWorker = startJobWorker(context);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     context,
-    async close() {
-      await realtime.close();
-      await jobWorker.stop();
+    async close({ timeoutMs } = { timeoutMs: SHUTDOWN_TIMEOUT_MS }) {
+      // Node closes only the connections that are idle now; one with a running request would stay open afterwards.
+      const idleCheckTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), timeoutMs);
+      await Promise.all([realtime.close(), jobWorker.stop()]);
+      clearInterval(idleCheckTimer);
+      clearTimeout(timeoutTimer);
     },
   };
 }

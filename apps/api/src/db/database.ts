@@ -26,6 +26,8 @@ export type Database = Kysely<Tables>;
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** TCP keep-alive detects a listening connection that a firewall or a failover has dropped silently. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /** Reads dates as YYYY-MM-DD and timestamps as ISO 8601 strings, so that a row is already its JSON form. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -41,6 +43,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // Without these listeners, a terminated connection is an unhandled 'error' event that ends the process.

@@ -1,10 +1,10 @@
 import type http from 'node:http';
 import type { SocketEventName, SocketEventPayloads } from '@pourpace/shared/schemas/socket-events';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import { authenticateToken } from '../modules/auth/accounts.ts';
+import { createClusterAdapter } from './cluster-adapter.ts';
 import { getAccountRooms, getUserRoom } from './rooms.ts';
 
 /** Clients send nothing but the handshake. */
@@ -32,10 +32,14 @@ export function createRealtimeServer(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(context.pool, {
-      errorHandler: (error) => context.logger.warn(`Socket.IO adapter failed: ${error.message}`),
-    }),
+    adapter: createClusterAdapter(context, dropLocalConnections),
   });
+
+  /** Each client reconnects, which authenticates it again and makes it refetch what it may have missed. */
+  function dropLocalConnections(): void {
+    // The WebSocket closing handshake would wait 30 s for a phone without signal.
+    for (const socket of io.sockets.sockets.values()) socket.request.socket.destroy();
+  }
 
   io.use(async (socket, next) => {
     try {
@@ -54,6 +58,9 @@ export function createRealtimeServer(
       if (rooms.length > 0) io.to(rooms).emit<string>(name, payload);
     },
     disconnectUser: (userId) => io.in(getUserRoom(userId)).disconnectSockets(true),
-    close: () => io.close(),
+    close() {
+      dropLocalConnections();
+      return io.close();
+    },
   };
 }

@@ -5,6 +5,6 @@ import { startTestServer, type TestServerOptions } from './test-server.ts';
 export async function startServerForFile(options: TestServerOptions = {}) {
   const server = await startTestServer({ templateDatabaseName: inject('templateDatabaseName'), ...options });
   afterEach(() => server.clock.setNow(null));
-  afterAll(server.close);
+  afterAll(() => server.close());
   return server;
 }

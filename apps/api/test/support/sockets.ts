@@ -2,8 +2,16 @@ import { io } from 'socket.io-client';
 import { onTestFinished, vi } from 'vitest';
 import { getUserRoom } from '../../src/realtime/rooms.ts';
 
-/** The Socket.IO adapter and the job worker each hold one. */
-const LISTENING_CONNECTION_COUNT = 2;
+/** The job worker holds one of the pool's connections. */
+export const LISTENING_CONNECTION_COUNT = 1;
+
+/** The adapter publishes each event on its own connection, so a later one can overtake an unfinished one. */
+export function waitForPublishedEvents({ context: { pool } }) {
+  return vi.waitUntil(() => pool.totalCount - pool.idleCount <= LISTENING_CONNECTION_COUNT && pool.waitingCount === 0, {
+    timeout: 10_000,
+    interval: 5,
+  });
+}
 
 /** Connects as `user` and records every event until the test ends. */
 export async function connectSocket(user) {
@@ -20,12 +28,7 @@ export async function connectSocket(user) {
       vi.waitUntil(() => events.find((event) => event.name === name)?.payload, { timeout: 10_000 }),
     /** Every event published to this socket so far. A sentinel event proves that none is still in transit. */
     async flushEvents(server) {
-      // The adapter publishes each event on its own connection, so a later one can overtake an unfinished one.
-      const { pool } = server.context;
-      await vi.waitUntil(
-        () => pool.totalCount - pool.idleCount <= LISTENING_CONNECTION_COUNT && pool.waitingCount === 0,
-        { timeout: 10_000, interval: 5 },
-      );
+      await waitForPublishedEvents(server);
       const sentinelReceived = new Promise((resolve) => socket.once('sentinel', resolve));
       server.context.realtime.publishEvent([getUserRoom(user.id)], 'sentinel', {});
       await sentinelReceived;

@@ -4,10 +4,10 @@ import { createPool } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { createLogger } from '../../src/logger.ts';
 import { inviteFirstAdmin } from '../../src/modules/users/invitations.service.ts';
-import { createServer } from '../../src/server.ts';
+import { createServer, type RunningServer } from '../../src/server.ts';
 import { createAdjustableClock, type AdjustableClock } from './adjustable-clock.ts';
 import type { ApiTarget } from './api-client.ts';
-import { createTemporaryDatabase } from './databases.ts';
+import { createTemporaryDatabase, type TemporaryDatabase } from './databases.ts';
 import { fakeGeocoder } from './fake-geocoder.ts';
 
 export interface TestServerOptions extends Partial<
@@ -15,21 +15,25 @@ export interface TestServerOptions extends Partial<
 > {
   environment?: Record<string, string>;
   templateDatabaseName?: string;
+  /** Used instead of a new database. `close` does not drop it. */
+  database?: TemporaryDatabase;
 }
 
 export interface TestServer extends ApiTarget {
   context: ServerContext;
   clock: AdjustableClock;
-  close(): Promise<void>;
+  database: TemporaryDatabase;
+  close: RunningServer['close'];
 }
 
 /** Starts the real server on a free loopback port and a temporary database. */
 export async function startTestServer({
   environment,
   templateDatabaseName,
+  database: existingDatabase,
   ...adapters
 }: TestServerOptions = {}): Promise<TestServer> {
-  const database = await createTemporaryDatabase(templateDatabaseName);
+  const database = existingDatabase ?? (await createTemporaryDatabase(templateDatabaseName));
   const config = configSchema.parse({
     DATABASE_URL: database.url,
     JWT_SECRET: 'a-test-secret-of-at-least-32-characters',
@@ -56,11 +60,12 @@ export async function startTestServer({
     url: `http://127.0.0.1:${server.port}`,
     context: server.context,
     clock,
+    database,
     inviteFirstAdmin: (email) => inviteFirstAdmin(server.context.db, email, clock.getNow()),
-    async close() {
-      await server.close();
+    async close(options) {
+      await server.close(options);
       await pool.end();
-      await database.drop();
+      if (!existingDatabase) await database.drop();
     },
   };
 }
