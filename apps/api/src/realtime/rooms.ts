@@ -6,6 +6,11 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+/** Distinct from the user's room, because loads keep naming a user who is no longer a driver. */
+function getDriverRoom(driverId: string): string {
+  return `driver:${driverId}`;
+}
+
 function getCustomerRoom(customerId: string): string {
   return `customer:${customerId}`;
 }
@@ -32,13 +37,14 @@ export function getOrderRooms(
   return [
     ...getStaffRooms(order.company_id, permission),
     getCustomerRoom(order.customer_id),
-    ...driverIds.map(getUserRoom),
+    ...driverIds.map(getDriverRoom),
   ];
 }
 
 /** The rooms that a socket of `account` joins. */
 export function getAccountRooms({ id, role, company_id, customer_id }: Account): string[] {
   if (customer_id) return [getUserRoom(id), getCustomerRoom(customer_id)];
+  if (role === 'driver') return [getUserRoom(id), getDriverRoom(id)];
   if (company_id && STAFF_ROLES.includes(role)) return [getUserRoom(id), getCompanyRoom(company_id, role)];
   return [getUserRoom(id)];
 }

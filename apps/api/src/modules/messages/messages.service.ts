@@ -27,7 +27,7 @@ async function lockOrderForMessage(db: Database, user: CurrentUser, orderId: str
     .where('loads.order_id', '=', orderId)
     .where('load_assignments.driver_id', '=', user.id)
     .executeTakeFirst();
-  return assignment ? order : getVisibleOrderRow(db, user, orderId);
+  return assignment && user.role === 'driver' ? order : getVisibleOrderRow(db, user, orderId);
 }
 
 async function storeMessage(

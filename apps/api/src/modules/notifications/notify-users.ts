@@ -9,6 +9,7 @@ import { getUserRoom } from '../../realtime/rooms.ts';
 /** The company's active users who match any of `userIds`, `roles` and `customerId`. */
 export interface Recipients {
   companyId: string;
+  /** The drivers of loads. A user whose role has changed since the assignment does not match. */
   userIds?: string[];
   roles?: Role[];
   customerId?: string;
@@ -21,7 +22,7 @@ function matchRecipients(
   { userIds = [], roles = [], customerId }: Recipients,
 ): Expression<SqlBool> {
   return eb.or([
-    ...userIds.map((userId) => eb('id', '=', userId)),
+    ...userIds.map((userId) => eb.and({ id: userId, role: 'driver' })),
     ...roles.map((role) => eb('role', '=', role)),
     ...(customerId ? [eb('customer_id', '=', customerId)] : []),
   ]);
@@ -40,6 +41,8 @@ export async function notifyUsers(
     .where('active', '=', true)
     .where('id', 'is distinct from', recipients.excludedUserId ?? null)
     .where((eb) => matchRecipients(eb, recipients))
+    // Otherwise a concurrent deletion of a recipient would fail the whole transaction.
+    .forKeyShare()
     .execute();
   if (users.length === 0) return;
 
