@@ -158,7 +158,7 @@ export const masterData = {
     tapToPlace: 'Tap to place the pin',
     tapToMove: 'Tap to move the pin',
     radius: 'Geofence radius',
-    radiusHint: 'A driver reports arrival from inside this circle. 50 to 2,000 m.',
+    radiusHint: 'Drivers must be this close to report arrival.',
   },
   errorReasons: {
     geocoder_unavailable: 'Address search is not available right now. Place the pin another way, or try later.',
