@@ -31,10 +31,7 @@ function TruckForm({ truck }: { truck: Truck | undefined }): ReactNode {
   const readOnly = !usePermission('settings:write');
   const plants = usePlants().data ?? [];
   const drivers = useUsers().data?.filter((user) => user.role === 'driver') ?? [];
-  const form = useAppForm(
-    truckFormSchema,
-    truck ?? { plate: '', capacity: '', plant_id: null, default_driver_id: null },
-  );
+  const form = useAppForm(truckFormSchema, truck ?? { plate: '', plant_id: null, default_driver_id: null });
   const fieldProps = { control: form.control, readOnly };
   return (
     <RecordFormScreen
