@@ -5,6 +5,7 @@ import { createCompanyFixture, createUser } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
 import { addTruckAndDriver, createTrackedLoad, fetchFleet, getMinutesAgo } from './support/fleet-builders.ts';
 import { advanceLoad, createAssignedLoad, getTomorrowAt, postStep } from './support/order-builders.ts';
+import { postPositions } from './support/position-builders.ts';
 
 const server = await startServerForFile();
 
@@ -134,6 +135,17 @@ describe('the ETA in GET /fleet', () => {
   it('is later, and finite, for a truck that has stood still', async () => {
     const fixture = await createCompanyFixture(server);
     await createTrackedLoad(fixture, { positions: [{ at: getMinutesAgo(3) }, { speed_kmh: 0 }] });
+
+    expect(await fetchRemainingMinutes(fixture.dispatcher)).toBe(13);
+  });
+
+  it("uses the recent speed when the phone's clock is ahead", async () => {
+    const fixture = await createCompanyFixture(server);
+    const load = await createTrackedLoad(fixture, { positions: [] });
+    for (const minutes of [3, 0]) {
+      server.clock.setNow(getMinutesAgo(minutes));
+      await getBody(postPositions(fixture.driver, load, [{ at: getMinutesAgo(minutes - 30) }]));
+    }
 
     expect(await fetchRemainingMinutes(fixture.dispatcher)).toBe(13);
   });

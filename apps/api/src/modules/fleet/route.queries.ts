@@ -7,15 +7,19 @@ import type { CurrentUser } from '../auth/accounts.ts';
 import { isLoadVisibleTo } from '../loads/loads.queries.ts';
 
 const MAX_ROUTE_POINT_COUNT = 300;
+/** The time that steps and markers use too, which a device clock in the future does not distort. */
+const EFFECTIVE_TIME = sql<string>`least(positions.at, positions.received_at)`;
 
 /** A subquery for each row of `loads`: one position per 30 seconds from `start` to `end`, oldest first. */
 export function selectSampledRoute(start: Expression<unknown>, end: Expression<unknown>): RawBuilder<RoutePoint[]> {
-  const interval = sql`date_bin('30 seconds', positions.at, ${end})`;
+  const interval = sql`date_bin('30 seconds', ${EFFECTIVE_TIME}, ${end})`;
   return jsonArrayFrom(sql<RoutePoint>`(
-    select distinct on (${interval}) positions.lat, positions.lng, positions.at
+    select distinct on (${interval}) positions.lat, positions.lng, ${EFFECTIVE_TIME} as at
     from positions
     where positions.company_id = loads.company_id and positions.load_id = loads.id
-      and positions.at between ${start} and ${end}
+      and ${EFFECTIVE_TIME} between ${start} and ${end}
+      -- Implied by the previous condition; it bounds the index scan.
+      and positions.at >= ${start}
     order by ${interval}, positions.at
   )`);
 }
@@ -31,15 +35,14 @@ export async function listRoutePoints(db: Database, user: CurrentUser, loadId: s
     .where('loads.id', '=', loadId)
     .executeTakeFirstOrThrow(() => createNotFoundError('tracked_loads', loadId));
 
-  const effectiveTime = sql<string>`least(at, received_at)`;
   const bucketedPositions = db
     .selectFrom('positions')
-    .select(['lat', 'lng', effectiveTime.as('at')])
-    .select(sql<number>`ntile(${MAX_ROUTE_POINT_COUNT}) over (order by ${effectiveTime}, at)`.as('bucket'))
+    .select(['lat', 'lng', EFFECTIVE_TIME.as('at')])
+    .select(sql<number>`ntile(${MAX_ROUTE_POINT_COUNT}) over (order by ${EFFECTIVE_TIME}, at)`.as('bucket'))
     .where('company_id', '=', user.company_id)
     .where('load_id', '=', loadId)
     // An earlier position can be at the site of the truck's previous customer.
-    .where(effectiveTime, '>=', load.started_at);
+    .where(EFFECTIVE_TIME, '>=', load.started_at);
   return db
     .selectFrom(bucketedPositions.as('points'))
     .distinctOn('bucket')
