@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { getBody } from './support/api-client.ts';
 import { createCompanyFixture, createUser } from './support/company-fixture.ts';
@@ -6,8 +7,10 @@ import { startServerForFile } from './support/file-server.ts';
 import { addTruckAndDriver } from './support/fleet-builders.ts';
 import { postMessage } from './support/message-builders.ts';
 import {
+  buildOrderInput,
   createAssignedLoad,
   createConfirmedOrder,
+  createDraftOrder,
   getTomorrowAt,
   postStep,
   putAssignment,
@@ -27,6 +30,20 @@ it("stores a driver's write while one of the users whom it notifies is being del
   await deletion.commit();
 
   expect(await status).toBe(201);
+});
+
+it('returns the same order to a retry that overlaps the first request', async () => {
+  const fixture = await createCompanyFixture(server);
+  await createDraftOrder(fixture);
+  const input = { ...buildOrderInput(fixture), id: randomUUID() };
+  const transaction = await startBlockingTransaction(server.database, 'select from number_sequences for update');
+
+  const orders = Promise.all([1, 2].map(() => getBody(fixture.dispatcher.post('/orders', input))));
+  await transaction.waitForBlockedStatements(2);
+  await transaction.commit();
+
+  const [firstOrder, secondOrder] = await orders;
+  expect(secondOrder).toEqual(firstOrder);
 });
 
 it('runs concurrent writes to the same orders, trucks and drivers without a deadlock', async () => {

@@ -54,7 +54,14 @@ export async function createOrder(context: ServerContext, user: CurrentUser, inp
   await assertValidReferences(context.db, company.id, input);
   assertFutureTime('requested_at', input.requested_at, context.clock.getNow());
   assertLoadCountWithinLimit(input.volume, load_size);
-  return insertDraft(context, user, { ...input, load_size, conflict_window_minutes });
+  try {
+    return await insertDraft(context, user, { ...input, load_size, conflict_window_minutes });
+  } catch (error) {
+    // A retry can overlap the request that it repeats.
+    const concurrentOrder = input.id && (await findOrder(context.db, user, input.id));
+    if (concurrentOrder) return concurrentOrder;
+    throw error;
+  }
 }
 
 /** Copies an order into a draft without a requested time. A deactivated reference is refused only on confirming. */
