@@ -75,7 +75,7 @@ async function deliverMessage(transaction: Transaction, order: OrderRow, message
       companyId: company_id,
       roles: ['admin', 'dispatcher'],
       customerId: isInternal ? undefined : order.customer_id,
-      userIds: loads.filter((load) => isDriverInvolved(load, now)).flatMap((load) => load.driver_id ?? []),
+      driverIds: loads.filter((load) => isDriverInvolved(load, now)).flatMap((load) => load.driver_id ?? []),
       excludedUserId: message.sender_id,
     },
     {

@@ -29,7 +29,7 @@ function getWorkingDriverId(load: LoadRow): string | null {
 function checkAssignment({ previous, current }: LoadTransition): LoadNotice | null {
   const driverId = getWorkingDriverId(current);
   if (!driverId) return null;
-  const recipients = { userIds: [driverId] };
+  const recipients = { driverIds: [driverId] };
   if (driverId !== previous.driver_id) return { type: 'load_assigned', title: 'New load', recipients };
   const isChanged = (['scheduled_at', 'truck_id', 'plant_id', 'volume'] as const).some(
     (field) => previous[field] !== current[field],
@@ -40,7 +40,7 @@ function checkAssignment({ previous, current }: LoadTransition): LoadNotice | nu
 function checkRemoval({ previous, current }: LoadTransition): LoadNotice | null {
   const driverId = getWorkingDriverId(previous);
   if (!driverId) return null;
-  const recipients = { userIds: [driverId] };
+  const recipients = { driverIds: [driverId] };
   if (current.state === 'cancelled') return { type: 'load_removed', title: 'Your load is cancelled', recipients };
   return current.driver_id === driverId
     ? null
@@ -49,12 +49,12 @@ function checkRemoval({ previous, current }: LoadTransition): LoadNotice | null 
 
 function checkRejection({ previous, current }: LoadTransition): LoadNotice | null {
   if (current.state !== 'rejected' || previous.state === 'rejected') return null;
-  const userIds = current.driver_id ? [current.driver_id] : [];
+  const driverIds = current.driver_id ? [current.driver_id] : [];
   return {
     type: 'load_rejected',
     title: 'Load rejected',
     detail: current.rejection_reason,
-    recipients: { roles: ['admin', 'dispatcher'], userIds },
+    recipients: { roles: ['admin', 'dispatcher'], driverIds },
   };
 }
 

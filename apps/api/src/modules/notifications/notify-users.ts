@@ -6,11 +6,11 @@ import type { Transaction } from '../../db/transaction.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { getUserRoom } from '../../realtime/rooms.ts';
 
-/** The company's active users who match any of `userIds`, `roles` and `customerId`. */
+/** The company's active users who match any of `driverIds`, `roles` and `customerId`. */
 export interface Recipients {
   companyId: string;
-  /** The drivers of loads. A user whose role has changed since the assignment does not match. */
-  userIds?: string[];
+  /** A user whose role has changed since the assignment does not match. */
+  driverIds?: string[];
   roles?: Role[];
   customerId?: string;
   /** Usually the user whose action causes the notification. */
@@ -19,10 +19,10 @@ export interface Recipients {
 
 function matchRecipients(
   eb: ExpressionBuilder<Tables, 'users'>,
-  { userIds = [], roles = [], customerId }: Recipients,
+  { driverIds = [], roles = [], customerId }: Recipients,
 ): Expression<SqlBool> {
   return eb.or([
-    ...userIds.map((userId) => eb.and({ id: userId, role: 'driver' })),
+    ...driverIds.map((id) => eb.and({ id, role: 'driver' })),
     ...roles.map((role) => eb('role', '=', role)),
     ...(customerId ? [eb('customer_id', '=', customerId)] : []),
   ]);

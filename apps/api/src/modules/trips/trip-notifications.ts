@@ -22,7 +22,7 @@ export function notifyDriver(
 ): Promise<void> {
   return notifyUsers(
     transaction,
-    { companyId: load.company_id, userIds: [driverId] },
+    { companyId: load.company_id, driverIds: [driverId] },
     { ...text, subject_type: 'load', subject_id: load.id },
   );
 }
