@@ -9,6 +9,7 @@ interface LoadCandidates {
   trucks: Truck[];
 }
 
+type Plan = Pick<SuggestionList, 'items' | 'skipped'>;
 type TruckChoice = { truck: Truck; driver: Driver } | { reason: SkipReason };
 
 /** Loads with the same plant and volume share one list of trucks. */
@@ -19,14 +20,6 @@ function findCandidates(loads: BoardLoad[], allTrucks: Truck[]): LoadCandidates[
     trucksByKey[key] ??= sortTrucksByPreference(allTrucks, load.plant_id).filter((truck) => canCarryLoad(truck, load));
     return { load, trucks: trucksByKey[key] };
   });
-}
-
-/**
- * A load that fits fewer trucks comes first, so that a small load does not take the only drum that a large one fits.
- * Otherwise the window that ends first does: with equal windows, that order assigns the most loads.
- */
-function comparePriority(a: LoadCandidates, b: LoadCandidates): number {
-  return a.trucks.length - b.trucks.length || Date.parse(a.load.window_ends_at) - Date.parse(b.load.window_ends_at);
 }
 
 function compareScheduledTimes(a: { load: BoardLoad }, b: { load: BoardLoad }): number {
@@ -52,17 +45,14 @@ function chooseTruck(
   return { reason: freeTrucks.length === 0 ? 'no_truck_free' : 'no_driver_free' };
 }
 
-/** Proposes a truck and its default driver for each of the planned `loads`. Both lists are by scheduled time. */
-export function suggestTrucks(
-  loads: BoardLoad[],
-  { trucks, drivers, bookings }: Availability,
-): Pick<SuggestionList, 'items' | 'skipped'> {
+/** Gives each load, in the order of `queue`, its most preferred truck that is still free. */
+function planInOrder(queue: LoadCandidates[], { drivers, bookings }: Availability): Plan {
   const driversById = new Map(drivers.map((driver) => [driver.id, driver]));
   const windows: LoadWindow[] = [...bookings];
-  const items: SuggestionList['items'] = [];
-  const skipped: SuggestionList['skipped'] = [];
+  const items: Plan['items'] = [];
+  const skipped: Plan['skipped'] = [];
 
-  for (const candidates of findCandidates(loads, trucks).sort(comparePriority)) {
+  for (const candidates of queue) {
     const { load } = candidates;
     const choice = chooseTruck(candidates, driversById, windows);
     if ('reason' in choice) {
@@ -74,4 +64,21 @@ export function suggestTrucks(
     }
   }
   return { items: items.sort(compareScheduledTimes), skipped: skipped.sort(compareScheduledTimes) };
+}
+
+/**
+ * Proposes a truck and its default driver for each of the planned `loads`. Both lists are by scheduled time.
+ * Taking loads by the end of their window assigns the most when every truck fits. In a mixed fleet a small load can
+ * then take the only drum that a large one fits, so a second plan starts with the loads that fit the fewest trucks.
+ */
+export function suggestTrucks(loads: BoardLoad[], availability: Availability): Plan {
+  const queueByTime = findCandidates(loads, availability.trucks).sort(
+    (a, b) => Date.parse(a.load.window_ends_at) - Date.parse(b.load.window_ends_at),
+  );
+  const planByTime = planInOrder(queueByTime, availability);
+  if (planByTime.skipped.length === 0) return planByTime;
+
+  const queueBySize = [...queueByTime].sort((a, b) => a.trucks.length - b.trucks.length);
+  const planBySize = planInOrder(queueBySize, availability);
+  return planBySize.items.length > planByTime.items.length ? planBySize : planByTime;
 }
