@@ -1,4 +1,5 @@
 import { findConflict, type Booking, type Conflict, type LoadWindow } from '@pourpace/shared/rules/conflicts';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 
@@ -27,6 +28,14 @@ export async function lockTrucksAndDrivers(db: Database, companyId: string, pair
     .execute();
 }
 
+/**
+ * The condition that a load's window overlaps the half-open period. As two comparisons, the planner would treat the
+ * window's ends as independent, expect a single load and join with nested scans.
+ */
+export function matchOverlappingWindow(start: string, end: string): Expression<SqlBool> {
+  return sql`(loads.scheduled_at, loads.window_ends_at) overlaps (${start}::timestamptz, ${end}::timestamptz)`;
+}
+
 /** The company's assigned and active loads, at every plant, whose windows overlap the period from `start` to `end`. */
 export function listBookings(db: Database, companyId: string, start: string, end: string): Promise<Booking[]> {
   return db
@@ -44,7 +53,7 @@ export function listBookings(db: Database, companyId: string, start: string, end
     .where('loads.company_id', '=', companyId)
     .where('loads.state', 'in', ['assigned', 'active'])
     .where('scheduled_at', '<', end)
-    .where('window_ends_at', '>', start)
+    .where(matchOverlappingWindow(start, end))
     .orderBy('scheduled_at')
     .execute();
 }
