@@ -71,8 +71,9 @@ export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: 
     () => Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
     [scrollX],
   );
-  const scrollToInitialTime = (): void => {
-    if (!hasScrolledRef.current) scrollViewRef.current?.scrollTo({ x: getInitialScrollX(layout), animated: false });
+  const scrollToInitialTime = (contentWidth: number): void => {
+    if (hasScrolledRef.current || contentWidth === 0) return;
+    scrollViewRef.current?.scrollTo({ x: getInitialScrollX(layout), animated: false });
     hasScrolledRef.current = true;
   };
 

@@ -28,11 +28,15 @@ function getBlockStatus(load: BoardLoad): { label: string; color: string } {
 /** Moves a block's text to the right while the start of the block is scrolled behind the label column. */
 function useTextOffset({ left, right }: Block): Animated.AnimatedInterpolation<number> {
   const { scrollX } = useGridContext();
-  return scrollX.interpolate({
-    inputRange: [left - LABEL_WIDTH, right - LABEL_WIDTH],
-    outputRange: [0, right - left],
-    extrapolate: 'clamp',
-  });
+  return useMemo(
+    () =>
+      scrollX.interpolate({
+        inputRange: [left - LABEL_WIDTH, right - LABEL_WIDTH],
+        outputRange: [0, right - left],
+        extrapolate: 'clamp',
+      }),
+    [scrollX, left, right],
+  );
 }
 
 /** `color` replaces the colour of the load's status. */

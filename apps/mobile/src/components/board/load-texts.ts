@@ -11,7 +11,7 @@ export function formatLoadTitle({ scheduled_at, site_name }: AssignableLoad, { f
   return joinDetails(formatTime(scheduled_at), site_name);
 }
 
-/** "Order 2027-0132 · load 3 · 3.00 m³" */
+/** "2027-0132 · load 3 · 3.00 m³" */
 export function describeLoad({ order_number, seq, volume }: AssignableLoad, { formatVolume }: Formatter): string {
   return joinDetails(t('board.loadReference', { number: order_number, seq }), formatVolume(volume));
 }

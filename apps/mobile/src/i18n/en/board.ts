@@ -1,7 +1,5 @@
 export const board = {
   title: 'Dispatch board',
-  plant: 'Plant',
-  allPlants: 'All plants',
   otherPlant: 'Other plant',
   day: 'Day',
   previousDay: 'Previous day',
@@ -20,7 +18,7 @@ export const board = {
   noLoadsHint: 'Loads appear here as soon as an order is confirmed.',
   newOrder: 'New order',
   noTrucks: 'No trucks here yet',
-  loadReference: 'Order {{number}} · load {{seq}}',
+  loadReference: '{{number}} · load {{seq}}',
   assignment: {
     truck: 'Truck',
     driver: 'Driver',
