@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { getBody } from './support/api-client.ts';
 import { createCompanyFixture, createTruck } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
 import {
@@ -76,4 +77,57 @@ it("emits the assignment to the driver's socket", async () => {
   const load = await createAssignedLoad(fixture);
 
   expect(await driverSocket.waitForEvent('dispatch:update')).toEqual({ order_id: load.order_id });
+});
+
+it('moves the window with scheduled_at', async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createAssignedLoad(fixture, { requested_at: getTomorrowAt('09:00') });
+
+  const response = await putAssignment(fixture, load, { scheduled_at: getTomorrowAt('09:30') });
+
+  expect(response.body.window_ends_at).toBe(getTomorrowAt('11:30'));
+});
+
+it('keeps the ticket number of an unassigned load', async () => {
+  const fixture = await createCompanyFixture(server);
+  const { id, ticket_no } = await createAssignedLoad(fixture);
+
+  const load = await getBody(fixture.dispatcher.delete(`/loads/${id}/assignment`));
+
+  expect(load).toMatchObject({ state: 'planned', truck_id: null, driver_id: null, ticket_no });
+});
+
+it('refuses to unassign a started load', async () => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createLoadAtStatus(fixture, 'Loading');
+
+  const response = await fixture.dispatcher.delete(`/loads/${load.id}/assignment`);
+
+  expect(response.body.error.code).toBe('invalid_state');
+});
+
+it('names truck_id for a deactivated truck', async () => {
+  const fixture = await createCompanyFixture(server);
+  const truck = await createTruck(fixture.admin, { active: false });
+
+  const response = await putAssignment({ ...fixture, truck }, await createPlannedLoad(fixture));
+
+  expect(response.body.error.details.fields).toMatchObject([{ field: 'truck_id' }]);
+});
+
+it('names driver_id for a user who is not a driver', async () => {
+  const fixture = await createCompanyFixture(server);
+
+  const response = await putAssignment({ ...fixture, driver: fixture.admin }, await createPlannedLoad(fixture));
+
+  expect(response.body.error.details.fields).toMatchObject([{ field: 'driver_id' }]);
+});
+
+it.each(['truck', 'driver'])("responds 404 to another company's %s", async (key) => {
+  const fixture = await createCompanyFixture(server);
+  const otherFixture = await createCompanyFixture(server);
+
+  const response = await putAssignment({ ...fixture, [key]: otherFixture[key] }, await createPlannedLoad(fixture));
+
+  expect(response.status).toBe(404);
 });
