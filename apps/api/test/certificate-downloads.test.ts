@@ -2,6 +2,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { getBody } from './support/api-client.ts';
 import { createCustomerFixture } from './support/company-fixture.ts';
 import { startServerForFile } from './support/file-server.ts';
+import { createDraftOrder } from './support/order-builders.ts';
 import { readPdfPages } from './support/pdf.ts';
 import {
   createIssuedCertificate,
@@ -102,6 +103,17 @@ it('lists neither a void nor a pending certificate for the customer', async () =
   await getBody(fixture.technician.post(`/certificates/${certificate.id}/void`, { reason: 'Wrong site' }));
 
   expect((await getBody(fixture.customerUser.get('/certificates'))).items).toEqual([]);
+});
+
+it('finds a certificate by its number', async () => {
+  // This order takes the order number that equals the first certificate's number.
+  await createDraftOrder(fixture);
+  const { certificate } = await createIssuedCertificate(fixture);
+  await createIssuedCertificate(fixture);
+
+  const { items } = await getBody(fixture.customerUser.get(`/certificates?search=${certificate.number}`));
+
+  expect(items).toMatchObject([{ id: certificate.id }]);
 });
 
 it("hides another customer's certificate", async () => {

@@ -115,6 +115,15 @@ it('finds samples by site name', async () => {
   expect((await getBody(fixture.technician.get('/samples?search=elm'))).items).toMatchObject([{ id }]);
 });
 
+it('finds a sample by its label in any case', async () => {
+  const { id, label } = await createSample(fixture, { id: 'abc85f64-5717-4562-b3fc-2c963f66afa6' });
+  await createSample(fixture);
+
+  const { items } = await getBody(fixture.technician.get(`/samples?search=${label.toLowerCase()}`));
+
+  expect(items).toMatchObject([{ id }]);
+});
+
 it('offers ticketed loads for sampling, active ones first', async () => {
   const deliveredLoad = await createLoadAtStatus(fixture, 'Delivered');
   const activeLoad = await createLoadAtStatus(fixture, 'Loading');

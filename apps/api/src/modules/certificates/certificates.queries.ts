@@ -3,12 +3,12 @@ import type { Certificate, CertificateQuery, CertificateSummary } from '@pourpac
 import type { Page } from '@pourpace/shared/schemas/common';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
-import { matchSearch } from '../../db/search.ts';
 import type { OrderRow } from '../../db/tables/orders.ts';
 import type { CertificateRow } from '../../db/tables/quality.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
+import { matchNumberOrOrder } from '../samples/quality-search.ts';
 import { haveRecordsChanged, readCertificateContent } from './certificate-content.ts';
 
 type CertificateSelection = SelectQueryBuilder<
@@ -21,7 +21,6 @@ const LIST_TIME = sql<string>`coalesce(certificates.issued_at, certificates.crea
 const PDF_PATH = sql<string | null>`
   case when certificates.state <> 'pending' then '/certificates/' || certificates.id || '/pdf' end
 `;
-const SEARCH_COLUMNS = ['certificates.number', 'orders.number', 'customers.name', 'sites.name'] as const;
 
 /** Staff see every certificate; a customer sees the issued certificates of its own orders. */
 function selectVisibleCertificates(db: Database, user: CurrentUser): CertificateSelection {
@@ -50,7 +49,7 @@ export function listCertificates(
   if (order_id) query = query.where('order_id', '=', order_id);
   if (state) query = query.where('certificates.state', '=', state);
   if (verdict) query = query.where('verdict', '=', verdict);
-  if (search) query = query.where(matchSearch(SEARCH_COLUMNS, search));
+  if (search) query = query.where(matchNumberOrOrder('certificates', user.company_id, search));
   return fetchPage(query, page, {
     sortExpression: LIST_TIME,
     idColumn: 'certificates.id',

@@ -3,11 +3,11 @@ import type { Page } from '@pourpace/shared/schemas/common';
 import type { Sample, SampleQuery, SampleSummary, SamplingLoad } from '@pourpace/shared/schemas/samples';
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
-import { matchSearch } from '../../db/search.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { listSampleCorrections, listSampleSpecimens } from '../specimens/specimens.queries.ts';
+import { matchNumberOrOrder } from './quality-search.ts';
 
 type SampleSelection = SelectQueryBuilder<
   Tables,
@@ -56,7 +56,7 @@ export function listSamples(
 ): Promise<Page<SampleSummary>> {
   let query = selectSamples(db, user);
   if (order_id) query = query.where('samples.order_id', '=', order_id);
-  if (search) query = query.where(matchSearch(['samples.label', 'sites.name'], search));
+  if (search) query = query.where(matchNumberOrOrder('samples', user.company_id, search));
   return fetchPage(query, page, {
     sortExpression: sql.ref('taken_at'),
     idColumn: 'samples.id',
