@@ -42,7 +42,7 @@ test("the technician's tests", async ({ openApp, seedLogins }) => {
   await saveScreenshot(page, 'tests-upcoming');
   await tapButton(page, 'Tested');
   await saveScreenshot(page, 'tests-tested');
-  await tapFirstButton(page, /28 days · C30\/37/);
+  await tapFirstButton(page, /28 days/);
   await saveScreenshot(page, 'sample-detail');
   await tapButton(page, /Strength chart/);
   await page.getByRole('slider').tap();

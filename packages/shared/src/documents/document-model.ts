@@ -3,7 +3,7 @@ export interface DocumentField {
   value: string;
 }
 
-export interface DocumentColumn {
+interface DocumentColumn {
   label: string;
   /** The percentages of a table's columns add up to 100. */
   widthPercent: number;

@@ -1,4 +1,4 @@
-export interface RecordGroup<Key, Item> {
+interface RecordGroup<Key, Item> {
   key: Key;
   items: Item[];
 }

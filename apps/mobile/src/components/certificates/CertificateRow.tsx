@@ -20,20 +20,22 @@ export function CertificateRow({ certificate, showsOrder }: CertificateRowProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatter();
-  const { id, number, issued_at, created_at, site_name, mix_code, order_number, customer_name } = certificate;
+  const { id, number, issued_at, created_at, site_name, mix_code, order_number } = certificate;
   const { label, color, icon } = getCertificateAppearance(certificate);
+  const numberText = number ?? t('certificates.notIssued');
+  const dateText = formatDay(issued_at ?? created_at);
   return (
     <ListRow
       icon={icon}
       iconColor={color}
-      title={showsOrder ? site_name : (number ?? t('certificates.notIssued'))}
-      subtitle={joinDetails(showsOrder && number, formatDay(issued_at ?? created_at))}
+      title={showsOrder ? site_name : numberText}
+      subtitle={showsOrder ? numberText : dateText}
       trailing={<Badge label={label} color={color} />}
       onPress={() => navigation.dispatch(StackActions.push('Certificate', { certificateId: id }))}
     >
       {showsOrder && (
         <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
-          {joinDetails(t('certificates.order', { number: order_number }), mix_code, customer_name)}
+          {joinDetails(dateText, t('certificates.order', { number: order_number }), mix_code)}
         </AppText>
       )}
     </ListRow>

@@ -1,10 +1,15 @@
 import type { Specimen } from '@pourpace/shared/schemas/specimens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
-import { colors } from '../../theme/theme';
+import { colors, spacing } from '../../theme/theme';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { ListRow } from '../ui/ListRow';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
 import { formatStrength, getRatingAppearance } from './format-quality';
 
 function SpecimenBadge({ specimen }: { specimen: Specimen }): ReactNode {
@@ -26,14 +31,31 @@ interface SpecimenRowProps {
   children?: ReactNode;
 }
 
-export function SpecimenRow({ specimen, ...rowProps }: SpecimenRowProps): ReactNode {
-  return (
-    <ListRow
-      icon={specimen.specimen_shape === 'cube' ? 'cube' : 'flask'}
-      iconColor={specimen.void_reason === null ? colors.teal : colors.mutedText}
-      title={specimen.label}
-      trailing={<SpecimenBadge specimen={specimen} />}
-      {...rowProps}
-    />
+/** Unlike in a `ListRow`, the badge is on the second line, so that the label fits on one line of a small phone. */
+export function SpecimenRow({ specimen, subtitle, onPress, children }: SpecimenRowProps): ReactNode {
+  const card = (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <IconTile
+          icon={specimen.specimen_shape === 'cube' ? 'cube' : 'flask'}
+          color={specimen.void_reason === null ? colors.teal : colors.mutedText}
+        />
+        <Column fill>
+          <AppText variant="subtitle">{specimen.label}</AppText>
+          <Row justify="space-between">
+            <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
+              {subtitle}
+            </AppText>
+            <SpecimenBadge specimen={specimen} />
+          </Row>
+        </Column>
+      </Row>
+      {children}
+    </Card>
   );
+  return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+});

@@ -33,7 +33,7 @@ export const certificates = {
   noResults: 'No result can decide the verdict',
   noResultsHint: 'Every specimen for the last age is void or comes from a rejected load.',
   manualIssue: 'This one is not issued automatically',
-  manualIssueHint: 'It replaces certificate {{number}}, which was voided. Issue it when the records are right.',
+  manualIssueHint: 'It replaces void certificate {{number}}. Issue it when the records are right.',
   outdated: 'The test records have changed',
   outdatedHint: 'This certificate is replaced when the last result is saved. If it is wrong now, void it.',
   voidNotice: 'This certificate is void',
