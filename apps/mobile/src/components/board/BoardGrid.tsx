@@ -1,18 +1,10 @@
-import { addMinutes } from '@pourpace/shared/rules/time';
+import { getMinutesBetween } from '@pourpace/shared/rules/time';
 import type { BoardLoad } from '@pourpace/shared/schemas/dispatch';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { colors } from '../../theme/theme';
-import {
-  AXIS_HEIGHT,
-  getTimePosition,
-  HOUR_WIDTH,
-  LABEL_WIDTH,
-  LANE_HEIGHT,
-  sumRowHeights,
-  type BoardLayout,
-} from './board-layout';
+import { AXIS_HEIGHT, HOUR_WIDTH, LABEL_WIDTH, LANE_HEIGHT, sumRowHeights, type BoardLayout } from './board-layout';
 import { DragLayer } from './DragLayer';
 import type { DropTarget } from './drop-target';
 import { GridContext, type DragController } from './grid-context';
@@ -21,13 +13,13 @@ import { RowList, useRowSection } from './RowList';
 import { TimeScale } from './TimeScale';
 
 const MAX_UNASSIGNED_HEIGHT_RATIO = 0.33;
-/** How much of the timeline is visible, at first, before the current time or the first load. */
-const INITIAL_MARGIN_MINUTES = 60;
 
+/** The whole hour that is about one hour before the current time or, on another day, before the first load. */
 function getInitialScrollX({ dayStart, dayEnd, plantLoads }: BoardLayout): number {
   const now = new Date().toISOString();
   const focusTime = now >= dayStart && now < dayEnd ? now : (plantLoads[0]?.scheduled_at ?? dayStart);
-  return getTimePosition(addMinutes(focusTime, -INITIAL_MARGIN_MINUTES), dayStart) - LABEL_WIDTH;
+  const focusHour = Math.round(getMinutesBetween(dayStart, focusTime) / 60);
+  return Math.max(0, focusHour - 1) * HOUR_WIDTH;
 }
 
 /** When the lanes do not all fit, half a lane shows that the section scrolls. */
