@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { addMinutes } from '@pourpace/shared/rules/time';
 import { createCompanyFixture, createTruck, createUser } from '../../apps/api/test/support/company-fixture.ts';
 import {
   createAssignedLoad,
@@ -13,11 +14,15 @@ import { test } from '../support/fixtures.ts';
 import { createTouchInput, getCenter } from '../support/touch.ts';
 
 const AT_TEN = { requested_at: getTomorrowAt('10:00') };
+/** Every query is refetched once within this time after the socket connects. */
+const CONNECT_REFETCH_MS = 2000;
 
 /** More trucks than fit on the screen, all below MX-204. */
 async function addTruckRows({ admin }) {
   await Promise.all(Array.from({ length: 15 }, (_, index) => createTruck(admin, { plate: `MX-${300 + index}` })));
 }
+
+test.afterEach(({ server }) => server.clock.setNow(null));
 
 test('dragging a load onto a truck assigns the truck and its default driver', async ({ openApp, server }) => {
   const fixture = await createCompanyFixture(server);
@@ -106,6 +111,18 @@ test('the board shows a step without a refresh when the driver taps it', async (
   await tapButton(driverPage, 'Departure');
 
   await expect(getBlock(dispatcherPage, /10:00.*Departure/)).toBeVisible();
+});
+
+test('a load that becomes late needs attention without any event', async ({ openApp, server }) => {
+  const fixture = await createCompanyFixture(server);
+  const load = await createPlannedLoad(fixture, AT_TEN);
+  const page = await openTomorrowsBoard(openApp, fixture.dispatcher);
+  await expect(getBlock(page, /10:00/)).toBeVisible();
+  await page.waitForTimeout(CONNECT_REFETCH_MS);
+
+  server.clock.setNow(addMinutes(load.scheduled_at, 30));
+
+  await expect(page.getByText('1 needs attention')).toBeVisible({ timeout: 60_000 });
 });
 
 test("today's board opens at the current time", async ({ openApp, seedLogins }) => {
