@@ -20,7 +20,7 @@ create table customers (
   unique (company_id, id)
 );
 create index on customers (company_id, name, id);
-create index on customers using gin (name gin_trgm_ops);
+create index on customers using gin (name gin_trgm_ops, tax_id gin_trgm_ops, email gin_trgm_ops);
 
 create table users (
   id uuid primary key default gen_random_uuid(),

@@ -42,7 +42,7 @@ create table sites (
 );
 create index on sites (customer_id, name, id);
 create index on sites (company_id, name, id);
-create index on sites using gin (name gin_trgm_ops);
+create index on sites using gin (name gin_trgm_ops, address gin_trgm_ops);
 
 create table mix_designs (
   id uuid primary key default gen_random_uuid(),

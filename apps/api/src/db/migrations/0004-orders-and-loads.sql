@@ -41,9 +41,9 @@ create table orders (
 create index on orders (company_id, coalesce(requested_at, created_at), id);
 create index on orders (company_id, state, coalesce(requested_at, created_at), id);
 create index on orders (customer_id, coalesce(requested_at, created_at), id);
-create index on orders (company_id, requested_at);
 create index on orders (site_id, coalesce(requested_at, created_at), id);
 create index on orders (mix_id);
+create index on orders using gin (search_text gin_trgm_ops) with (fastupdate = off);
 
 create table loads (
   id uuid primary key default gen_random_uuid(),

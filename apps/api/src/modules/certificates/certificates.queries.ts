@@ -8,7 +8,7 @@ import type { CertificateRow } from '../../db/tables/quality.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
-import { matchNumberOrOrder } from '../samples/quality-search.ts';
+import { matchNumberOrOrder } from '../orders/order-search.ts';
 import { haveRecordsChanged, readCertificateContent } from './certificate-content.ts';
 
 type CertificateSelection = SelectQueryBuilder<
@@ -18,6 +18,7 @@ type CertificateSelection = SelectQueryBuilder<
 >;
 
 const LIST_TIME = sql<string>`coalesce(certificates.issued_at, certificates.created_at)`;
+const SEARCH_COLUMNS = { number: 'certificates.number', orderId: 'certificates.order_id' };
 const PDF_PATH = sql<string | null>`
   case when certificates.state <> 'pending' then '/certificates/' || certificates.id || '/pdf' end
 `;
@@ -40,7 +41,7 @@ function selectVisibleCertificates(db: Database, user: CurrentUser): Certificate
 }
 
 /** Lists certificates, latest first. */
-export function listCertificates(
+export async function listCertificates(
   db: Database,
   user: CurrentUser,
   { order_id, state, verdict, search, ...page }: CertificateQuery,
@@ -49,7 +50,7 @@ export function listCertificates(
   if (order_id) query = query.where('order_id', '=', order_id);
   if (state) query = query.where('certificates.state', '=', state);
   if (verdict) query = query.where('verdict', '=', verdict);
-  if (search) query = query.where(matchNumberOrOrder('certificates', user.company_id, search));
+  if (search) query = query.where(await matchNumberOrOrder(db, user.company_id, SEARCH_COLUMNS, search));
   return fetchPage(query, page, {
     sortExpression: LIST_TIME,
     idColumn: 'certificates.id',

@@ -2,13 +2,13 @@ import { getDayEnd, getDayStart } from '@pourpace/shared/rules/time';
 import type { Page } from '@pourpace/shared/schemas/common';
 import type { LoadState } from '@pourpace/shared/schemas/loads';
 import type { Order, OrderQuery } from '@pourpace/shared/schemas/orders';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
-import { createSearchPattern, matchSearch } from '../../db/search.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { fetchPage } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { isOrderVisibleTo } from './order-access.ts';
+import { matchOrderSearch } from './order-search.ts';
 
 type OrderSelection = SelectQueryBuilder<Tables, 'orders' | 'customers' | 'sites' | 'plants' | 'mix_designs', Order>;
 
@@ -47,22 +47,7 @@ export async function getOrder(db: Database, user: CurrentUser, id: string): Pro
   return order;
 }
 
-/** The condition reads only columns of `orders`, so PostgreSQL applies it before the joins. */
-function matchOrderSearch(db: Database, companyId: string, search: string): Expression<SqlBool> {
-  const selectMatchingIds = (table: 'customers' | 'sites'): Expression<unknown> =>
-    db
-      .selectFrom(table)
-      .select('id')
-      .where('company_id', '=', companyId)
-      .where(matchSearch(['name'], search));
-  return sql`(
-    orders.search_text like lower(${createSearchPattern(search)})
-    or orders.customer_id in ${selectMatchingIds('customers')}
-    or orders.site_id in ${selectMatchingIds('sites')}
-  )`;
-}
-
-export function listOrders(
+export async function listOrders(
   db: Database,
   user: CurrentUser,
   { state, from, to, site_id, search, sort, ...page }: OrderQuery,
@@ -72,7 +57,7 @@ export function listOrders(
   if (from) query = query.where(LIST_TIME, '>=', getDayStart(from, user.timezone));
   if (to) query = query.where(LIST_TIME, '<', getDayEnd(to, user.timezone));
   if (site_id) query = query.where('site_id', '=', site_id);
-  if (search) query = query.where(matchOrderSearch(db, user.company_id, search));
+  if (search) query = query.where(await matchOrderSearch(db, user.company_id, search));
   return fetchPage(query, page, {
     sortExpression: LIST_TIME,
     idColumn: 'orders.id',
