@@ -1,6 +1,6 @@
 import type { Order } from '@pourpace/shared/schemas/orders';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { joinDetails } from '../../i18n/formatter';
@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { ORDER_STATE_COLORS, ORDER_STATE_ICONS, OrderBadge } from './OrderBadge';
 import { VolumeProgress } from './VolumeProgress';
 
-export function OrderRow({ order }: { order: Order }): ReactNode {
+export const OrderRow = memo(function OrderRow({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatVolume } = useFormatter();
@@ -36,4 +36,4 @@ export function OrderRow({ order }: { order: Order }): ReactNode {
       </Row>
     </ListRow>
   );
-}
+});
