@@ -29,5 +29,6 @@ export default defineConfig({
     { name: 'behaviour', testDir: 'behaviour' },
     { name: 'screenshots-390x844', testDir: 'screenshots' },
     { name: 'screenshots-360x640', testDir: 'screenshots', use: { viewport: { width: 360, height: 640 } } },
+    { name: 'bench', testDir: 'bench' },
   ],
 });
