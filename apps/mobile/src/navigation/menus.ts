@@ -42,7 +42,10 @@ export const MENUS_BY_ROLE: Record<Role, RoleMenu> = {
   },
   customer: { tabs: ['CustomerOrders', 'Certificates', 'Messages'], otherScreens: [] },
   quality: { tabs: ['Tests', 'Samples', 'Certificates'], otherScreens: ['MixDesigns'] },
-  manager: { tabs: ['Today', 'LiveMap', 'Reports'], otherScreens: ['Board', 'Orders', 'Certificates'] },
+  manager: {
+    tabs: ['Today', 'LiveMap', 'Reports'],
+    otherScreens: ['Board', 'Orders', 'Customers', 'MixDesigns', 'Certificates'],
+  },
   admin: {
     tabs: ['Today', 'Board', 'Orders', 'Setup'],
     otherScreens: ['LiveMap', 'Messages', 'Customers', 'MixDesigns', 'Tests', 'Samples', 'Certificates', 'Reports'],
