@@ -9,7 +9,7 @@ const ON_TIME_TOLERANCE_SECONDS = 15 * 60;
 const loadCount = sql<number>`count(*)::integer`.as('load_count');
 const totalVolume = sql<string>`sum(loads.volume)`.as('total_volume');
 
-export interface DurationSum {
+interface DurationSum {
   seconds: number;
   load_count: number;
 }
@@ -76,17 +76,11 @@ export function countArrivalsByDay(db: Database, scope: ReportScope): Promise<Ar
 }
 
 export function sumLoadsByCustomer(db: Database, scope: ReportScope): Promise<NamedTotal[]> {
-  // The subquery reads each order of the period once; a join makes PostgreSQL hash every order in the table.
-  const orderTotals = selectFinishedLoads(db, scope)
-    .select(['order_id', loadCount, totalVolume])
-    .select(sql<string>`(select customer_id from orders where orders.id = order_id)`.as('customer_id'))
+  return selectFinishedLoads(db, scope)
+    .innerJoin('orders', 'orders.id', 'loads.order_id')
+    .innerJoin('customers', 'customers.id', 'orders.customer_id')
+    .select(['customers.id', 'customers.name', loadCount, totalVolume])
     .where('loads.state', '=', 'delivered')
-    .groupBy('order_id');
-  return db
-    .selectFrom(orderTotals.as('order_totals'))
-    .innerJoin('customers', 'customers.id', 'order_totals.customer_id')
-    .select(['customers.id', 'customers.name'])
-    .select([sql<number>`sum(load_count)::integer`.as('load_count'), sql<string>`sum(total_volume)`.as('total_volume')])
     .groupBy('customers.id')
     .orderBy('total_volume', 'desc')
     .orderBy('name')
