@@ -11,7 +11,7 @@ import { listSampleCorrections, listSampleSpecimens } from '../specimens/specime
 
 type SampleSelection = SelectQueryBuilder<
   Tables,
-  'samples' | 'loads' | 'orders' | 'customers' | 'sites' | 'mix_designs' | 'users',
+  'samples' | 'loads' | 'orders' | 'sites' | 'mix_designs' | 'users',
   SampleSummary
 >;
 
@@ -28,7 +28,6 @@ function selectSamples(db: Database, user: CurrentUser): SampleSelection {
     .selectFrom('samples')
     .innerJoin('loads', 'loads.id', 'samples.load_id')
     .innerJoin('orders', 'orders.id', 'samples.order_id')
-    .innerJoin('customers', 'customers.id', 'orders.customer_id')
     .innerJoin('sites', 'sites.id', 'orders.site_id')
     .innerJoin('mix_designs', 'mix_designs.id', 'samples.mix_id')
     .innerJoin('users', 'users.id', 'samples.taken_by')
@@ -58,7 +57,11 @@ export async function listSamples(
 ): Promise<Page<SampleSummary>> {
   let query = selectSamples(db, user);
   if (order_id) query = query.where('samples.order_id', '=', order_id);
-  if (search) query = query.where(await matchNumberOrOrder(db, user.company_id, SEARCH_COLUMNS, search));
+  if (search) {
+    query = query
+      .innerJoin('customers', 'customers.id', 'orders.customer_id')
+      .where(await matchNumberOrOrder(db, user.company_id, SEARCH_COLUMNS, search));
+  }
   return fetchPage(query, page, {
     sortExpression: sql.ref('taken_at'),
     idColumn: 'samples.id',
