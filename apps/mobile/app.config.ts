@@ -29,10 +29,19 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Positions are delivered as persisted jobs, which crash without this permission.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template, expo-file-system and react-native-keychain declare these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     'expo-font',
-    'expo-localization',
+    // The texts are English, so the layout must not be mirrored on a phone with a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR }],
@@ -41,8 +50,10 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: false,
+        // The app requests neither of these, but App Store Connect requires a text for each API that the library links.
         locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
-        locationAlwaysPermission: LOCATION_PURPOSE,
+        motionUsagePermission: 'Pourpace does not read your motion or fitness activity.',
         isAndroidForegroundServiceEnabled: true,
         isIosBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
