@@ -10,11 +10,9 @@ export interface Confirmation {
 
 interface DialogState {
   dialog: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
-  /** The mounted `DialogHost` components, outermost first. The last one shows the dialog. */
-  hostIds: string[];
 }
 
-export const useDialogStore = create<DialogState>(() => ({ dialog: null, hostIds: [] }));
+export const useDialogStore = create<DialogState>(() => ({ dialog: null }));
 
 export function closeDialog(isConfirmed: boolean): void {
   useDialogStore.getState().dialog?.resolve(isConfirmed);
@@ -25,10 +23,4 @@ export function closeDialog(isConfirmed: boolean): void {
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   closeDialog(false);
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
-}
-
-/** Returns the function that unregisters the host. */
-export function registerDialogHost(hostId: string): () => void {
-  useDialogStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () => useDialogStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }

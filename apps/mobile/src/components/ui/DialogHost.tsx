@@ -1,25 +1,21 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { closeDialog, registerDialogHost, useDialogStore } from '../../store/dialog.store';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { closeDialog, useDialogStore } from '../../store/dialog.store';
 import { colors, radii, spacing } from '../../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 
-/**
- * Draws the dialog of `requestConfirmation`. The app and every `Sheet` mount one,
- * because iOS presents a modal only from inside the topmost modal.
- */
+/** Draws the dialog of `requestConfirmation`. */
 export function DialogHost(): ReactNode {
   const { t } = useTranslation();
-  const hostId = useId();
-  useEffect(() => registerDialogHost(hostId), [hostId]);
-  const dialog = useDialogStore((state) => (state.hostIds.at(-1) === hostId ? state.dialog : null));
+  const dialog = useDialogStore((state) => state.dialog);
   if (!dialog) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => closeDialog(false)}>
+    <Overlay onRequestClose={() => closeDialog(false)}>
       <View aria-modal style={styles.backdrop}>
         <Card style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
@@ -40,7 +36,7 @@ export function DialogHost(): ReactNode {
           />
         </Card>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

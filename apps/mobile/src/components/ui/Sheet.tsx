@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme/theme';
 import { confirmDiscard } from '../form/confirm-discard';
 import { AppText } from './AppText';
-import { DialogHost } from './DialogHost';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -39,8 +39,12 @@ export function Sheet({
     if (!hasUnsavedInput || (await confirmDiscard())) onClose();
   };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+    <Overlay onRequestClose={requestClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
+      >
         <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
         <Entrance offset={64} style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
@@ -69,8 +73,7 @@ export function Sheet({
           {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
         </Entrance>
       </KeyboardAvoidingView>
-      <DialogHost />
-    </Modal>
+    </Overlay>
   );
 }
 
