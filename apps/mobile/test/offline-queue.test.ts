@@ -3,11 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { getBody } from '../../api/test/support/api-client.ts';
 import { createCompanyFixture, createUser } from '../../api/test/support/company-fixture.ts';
-import {
-  createAssignedLoad,
-  fetchTrip,
-  putAssignment,
-} from '../../api/test/support/order-builders.ts';
+import { createAssignedLoad, fetchTrip, putAssignment } from '../../api/test/support/order-builders.ts';
 import { enqueueNote, enqueueUndo } from '../src/offline/trip-writes';
 import { api } from './support/api';
 import {
@@ -18,6 +14,7 @@ import {
   syncQueue,
   tapNextStep,
 } from './support/headless-driver';
+import { runWithFullStorage } from './support/storage';
 
 const STEP_REQUEST = /POST .*status-events$/;
 const EMPTY_QUEUE = { pendingItems: [], refusedItems: [] };
@@ -138,6 +135,40 @@ it('sends a step past a note that keeps failing', async () => {
   await syncQueue(phone);
 
   expect((await fetchTrip(fixture, load)).status_name).toBe('Arrival at plant');
+});
+
+it('does not let an item overtake another because of a long outage', async () => {
+  const { phone } = await startOfflineTrip();
+  await tapNextStep(phone);
+  await enqueueNote(phone.getSession().queue, getTrips(phone)[0], 'Pump is late');
+  await syncQueue(phone);
+  await syncQueue(phone);
+  phone.network.goOnline();
+  phone.network.dropResponses(STEP_REQUEST);
+
+  await phone.getSession().queue.syncItems();
+
+  expect(getQueueState(phone).pendingItems).toMatchObject([{ type: 'step' }, { type: 'note' }]);
+});
+
+it.each(['setItem', 'removeItem'])('sends the queued steps although a full storage fails %s', async (methodName) => {
+  const { fixture, load, phone } = await startOfflineTrip();
+  await tapSteps(phone, 2);
+  await syncQueue(phone);
+
+  await runWithFullStorage(methodName, () => reconnectPhone(phone));
+
+  expect((await fetchTrip(fixture, load)).status_name).toBe('Loading');
+});
+
+it('syncs a trip during which the clock was set back', async () => {
+  const { fixture, load, phone } = await startOfflineTrip();
+  const [{ at }] = await tapSteps(phone, 3);
+  await tapSteps(phone, 3, { at: addMinutes(at, -60) });
+
+  await reconnectPhone(phone);
+
+  expect((await fetchTrip(fixture, load)).state).toBe('delivered');
 });
 
 describe('when another user signs in on the phone', () => {

@@ -1,3 +1,4 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,6 +8,14 @@ import { useSession } from './use-session';
 
 export function useQueueState(): QueueState {
   return useStore(useSession().queue.store);
+}
+
+export function useSyncQueue(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: useSession().queue.syncItems });
+}
+
+export function useDismissItem(): (itemId: string) => Promise<void> {
+  return useSession().queue.store.removeItem;
 }
 
 /** The queued writes of one type, oldest first, for showing them beside the server's records. */

@@ -8,23 +8,24 @@ const STORAGE_KEY = 'announced-notifications';
 const MAX_STORED_ID_COUNT = 200;
 
 const mutex = new Mutex();
+/** A copy of the stored ids, without which a full storage would repeat every notification at every upload. */
+const announcedIdsBySession = new WeakMap<UserSession, string[]>();
 
 /** Shows each notification once, although the socket and every position upload may deliver it again. */
 export function announceNotifications(
-  { userId }: UserSession,
+  session: UserSession,
   device: DeviceServices,
   notifications: Notification[],
 ): Promise<void> {
   return mutex.runExclusive(async () => {
-    const storage = openUserStorage<string[]>(userId, 'cache');
-    const announcedIds = (await storage.readValue(STORAGE_KEY)) ?? [];
+    const storage = openUserStorage<string[]>(session.userId, 'cache');
+    const announcedIds = announcedIdsBySession.get(session) ?? (await storage.readValue(STORAGE_KEY)) ?? [];
     const newNotifications = notifications.filter(({ id }) => !announcedIds.includes(id));
     if (newNotifications.length === 0) return;
 
     for (const notification of newNotifications) await device.notifications.showNotification(notification);
-    await storage.writeValue(
-      STORAGE_KEY,
-      [...announcedIds, ...newNotifications.map(({ id }) => id)].slice(-MAX_STORED_ID_COUNT),
-    );
+    const ids = [...announcedIds, ...newNotifications.map(({ id }) => id)].slice(-MAX_STORED_ID_COUNT);
+    announcedIdsBySession.set(session, ids);
+    await storage.writeValue(STORAGE_KEY, ids);
   });
 }

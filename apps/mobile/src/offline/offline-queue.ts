@@ -1,5 +1,6 @@
 import type { ApiClient } from '../services/api-client';
 import { getBackoffDelay } from '../services/backoff';
+import { checkServerReachable } from '../services/health.service';
 import { getOrderingKey, type QueuedWrite, type QueueItem, type QueueItemLabel } from './queue-item';
 import type { QueueStore } from './queue-store';
 import { isRefusal, isRefusalExpected } from './refusals';
@@ -55,6 +56,8 @@ export function createOfflineQueue(store: QueueStore, api: ApiClient): OfflineQu
       try {
         await deliverItem(item);
       } catch {
+        // An outage is not the item's failure; counting it would let later items overtake it when the signal returns.
+        if (isClosed || !(await checkServerReachable(api))) return;
         const failureCount = (failureCounts.get(item) ?? 0) + 1;
         failureCounts.set(item, failureCount);
         if (failureCount < BLOCKING_FAILURE_LIMIT) return;

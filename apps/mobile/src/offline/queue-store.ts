@@ -10,10 +10,11 @@ export interface QueueState {
   refusedItems: QueueItem[];
 }
 
-/** The queue's items. Each change reaches the storage, one key per item, before it reaches the state. */
+/** The queue's items, one storage key each. An item reaches the storage before it reaches the state. */
 export interface QueueStore extends Omit<StoreApi<QueueState>, 'setState'> {
   addItem(write: QueuedWrite, label: QueueItemLabel): Promise<void>;
   replaceItem(item: QueueItem): Promise<void>;
+  /** The state changes first, so that a failing storage cannot keep a sent item at the head of the queue. */
   removeItem(id: string): Promise<void>;
 }
 
@@ -47,9 +48,9 @@ export async function openQueueStore(storage: JsonStorage<QueueItem>): Promise<Q
     replaceItem: (item) => mutex.runExclusive(() => saveItem(item)),
     removeItem: (id) =>
       mutex.runExclusive(async () => {
-        await storage.removeValue(id);
         itemsById.delete(id);
         setState(groupItems([...itemsById.values()]));
+        await storage.removeValue(id);
       }),
   };
 }

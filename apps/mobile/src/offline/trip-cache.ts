@@ -32,7 +32,8 @@ export async function openTripCache(
 
   async function saveTrips(trips: Trip[]): Promise<void> {
     store.setState({ trips });
-    await storage.writeValue(STORAGE_KEY, trips);
+    // The server has these trips, so a full storage must not fail the sync that delivered them.
+    await storage.writeValue(STORAGE_KEY, trips).catch(() => undefined);
   }
 
   /** An override can move a trip to an extra load, so `trip.id` may differ from `loadId`. */

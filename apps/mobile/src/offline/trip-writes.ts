@@ -6,7 +6,7 @@ import type { DevicePosition } from '../device/location';
 import type { OfflineQueue } from './offline-queue';
 import type { TripStep } from './trip-projection';
 
-interface StepAttempt {
+export interface StepAttempt {
   status: TripStatus;
   /** The device time of the tap. */
   at: string;

@@ -1,14 +1,13 @@
 import type { Trip } from '@pourpace/shared/schemas/trips';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../hooks/use-session';
-import { enqueueRejection } from '../../offline/trip-writes';
+import { useTripWrites } from '../../hooks/use-trip-writes';
 import { ReasonSheet } from '../form/ReasonSheet';
 import { Button } from '../ui/Button';
 
 export function RejectLoadButton({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
-  const { queue } = useSession();
+  const { enqueueRejection } = useTripWrites();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -20,7 +19,7 @@ export function RejectLoadButton({ trip }: { trip: Trip }): ReactNode {
           subtitle={t('driver.rejectHint')}
           commonReasons={t('driver.rejectionReasons', { returnObjects: true })}
           confirmLabel={t('driver.confirmRejection')}
-          onConfirm={(reason) => enqueueRejection(queue, trip, reason)}
+          onConfirm={(reason) => enqueueRejection(trip, reason)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/use-now';
-import { useTripSteps } from '../../hooks/use-trip-steps';
 import type { DriverTrip, TripStep } from '../../offline/trip-projection';
 import { colors, radii, sizes, spacing } from '../../theme/theme';
 import { SharingStatus } from '../tracking/SharingStatus';
@@ -12,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
+import { useTripSteps } from './use-trip-steps';
 
 interface UndoButtonProps {
   step: TripStep;

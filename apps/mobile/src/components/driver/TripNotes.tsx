@@ -2,8 +2,8 @@ import type { Trip } from '@pourpace/shared/schemas/trips';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingItems } from '../../hooks/use-queue';
-import { useProfile, useSession } from '../../hooks/use-session';
-import { enqueueNote } from '../../offline/trip-writes';
+import { useProfile } from '../../hooks/use-session';
+import { useTripWrites } from '../../hooks/use-trip-writes';
 import { colors } from '../../theme/theme';
 import { NoteSheet } from '../loads/NoteSheet';
 import { AppText } from '../ui/AppText';
@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 /** The load's notes, including queued ones, and the field that adds one. */
 export function TripNotes({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
-  const { queue } = useSession();
+  const { enqueueNote } = useTripWrites();
   const { name } = useProfile();
   // The note belongs to the trip that was shown when the sheet opened, even if another has become current since.
   const [annotatedTrip, setAnnotatedTrip] = useState<Trip | null>(null);
@@ -40,7 +40,7 @@ export function TripNotes({ trip }: { trip: Trip }): ReactNode {
         <AppText color={colors.mutedText}>{t('driver.addNote')}</AppText>
       </Touchable>
       {annotatedTrip && (
-        <NoteSheet onSave={(text) => enqueueNote(queue, annotatedTrip, text)} onClose={() => setAnnotatedTrip(null)} />
+        <NoteSheet onSave={(text) => enqueueNote(annotatedTrip, text)} onClose={() => setAnnotatedTrip(null)} />
       )}
     </>
   );

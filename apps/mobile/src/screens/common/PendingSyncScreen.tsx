@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeRefusal } from '../../components/sync/describe-refusal';
@@ -13,8 +12,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { showError } from '../../components/ui/Toast';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useQueueState } from '../../hooks/use-queue';
-import { useSession } from '../../hooks/use-session';
+import { useDismissItem, useQueueState, useSyncQueue } from '../../hooks/use-queue';
 import { joinDetails } from '../../i18n/formatter';
 import type { QueuedWriteType, QueueItem } from '../../offline/queue-item';
 import { colors } from '../../theme/theme';
@@ -47,11 +45,11 @@ function QueueItemRow({ item, onDismiss }: { item: QueueItem; onDismiss(): void 
 
 export function PendingSyncScreen(): ReactNode {
   const { t } = useTranslation();
-  const { queue } = useSession();
   const { pendingItems, refusedItems } = useQueueState();
-  const sync = useMutation({ mutationFn: queue.syncItems });
+  const sync = useSyncQueue();
+  const dismissItem = useDismissItem();
   const items = [...refusedItems, ...pendingItems];
-  const dismissItem = (item: QueueItem): void => void queue.store.removeItem(item.id).catch(showError);
+  const handleDismiss = (item: QueueItem): void => void dismissItem(item.id).catch(showError);
 
   const footer = (
     <Row>
@@ -60,7 +58,7 @@ export function PendingSyncScreen(): ReactNode {
           fill
           variant="secondary"
           label={t('sync.dismissAll')}
-          onPress={() => refusedItems.forEach(dismissItem)}
+          onPress={() => refusedItems.forEach(handleDismiss)}
         />
       )}
       {pendingItems.length > 0 && (
@@ -77,14 +75,14 @@ export function PendingSyncScreen(): ReactNode {
   return (
     <Screen title={t('sync.title')} footer={items.length > 0 && footer}>
       <QueryList
-        query={{ data: items, error: null, refetch: queue.syncItems }}
+        query={{ data: items, error: null, refetch: sync.mutateAsync }}
         header={
           pendingItems.length > 0 && (
             <Notice tone="info" title={t('sync.savedOnPhone')} message={t('sync.waitingHint')} />
           )
         }
         getSectionTitle={(item) => t(item.refusal ? 'sync.refusedSection' : 'sync.waitingSection')}
-        renderItem={(item) => <QueueItemRow item={item} onDismiss={() => dismissItem(item)} />}
+        renderItem={(item) => <QueueItemRow item={item} onDismiss={() => handleDismiss(item)} />}
         empty={{
           icon: 'cloud-done-outline',
           color: colors.success,

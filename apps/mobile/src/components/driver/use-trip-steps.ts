@@ -2,15 +2,14 @@ import { checkGeofence, getRequiredGeofence } from '@pourpace/shared/rules/geofe
 import type { TripStatus } from '@pourpace/shared/schemas/trip-statuses';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { describeDistance } from '../components/sync/describe-refusal';
-import { showToast } from '../components/ui/Toast';
-import type { LocationService } from '../device/location';
-import type { DriverTrip, TripStep } from '../offline/trip-projection';
-import { enqueueStep, enqueueUndo } from '../offline/trip-writes';
-import { requestConfirmation } from '../store/dialog.store';
-import { findPosition, findRecentPosition } from '../tracking/find-position';
-import { useDevice } from './use-runtime';
-import { useSession } from './use-session';
+import type { LocationService } from '../../device/location';
+import { useDevice } from '../../hooks/use-runtime';
+import { useTripWrites } from '../../hooks/use-trip-writes';
+import type { DriverTrip, TripStep } from '../../offline/trip-projection';
+import { requestConfirmation } from '../../store/dialog.store';
+import { findPosition, findRecentPosition } from '../../tracking/find-position';
+import { describeDistance } from '../sync/describe-refusal';
+import { showToast } from '../ui/Toast';
 
 /** The buttons ignore taps for this long after a step, so that a double tap advances once. */
 const COOLDOWN_MS = 800;
@@ -51,7 +50,7 @@ function confirmOverrideRequest(status: TripStatus, distanceMeters: number): Pro
 
 export function useTripSteps(): TripStepActions {
   const { location, haptics } = useDevice();
-  const { queue } = useSession();
+  const { enqueueStep, enqueueUndo } = useTripWrites();
   const [phase, setPhase] = useState<TripStepActions['phase']>('idle');
   // A second tap can arrive before the render that disables the button.
   const isLocked = useRef(false);
@@ -70,7 +69,7 @@ export function useTripSteps(): TripStepActions {
       haptics.playFeedback('warning');
       if (!(await confirmOverrideRequest(status, check.distance_m))) return false;
     }
-    await enqueueStep(queue, trip, { status, at, position, isOverrideRequested: check.result === 'outside' });
+    await enqueueStep(trip, { status, at, position, isOverrideRequested: check.result === 'outside' });
     return true;
   }
 
@@ -97,6 +96,6 @@ export function useTripSteps(): TripStepActions {
   return {
     phase,
     recordStep: (trip, status) => runLocked(() => storeStep(trip, status)),
-    undoStep: (trip, step) => runLocked(() => enqueueUndo(queue, trip, step).then(() => true)),
+    undoStep: (trip, step) => runLocked(() => enqueueUndo(trip, step).then(() => true)),
   };
 }
