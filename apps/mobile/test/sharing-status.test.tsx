@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import { createLoadAtStatus } from '../../api/test/support/order-builders.ts';
-import { pressButton } from './support/actions';
+import { openMenuItem, pressButton } from './support/actions';
 import { api } from './support/api';
 import { buildDevicePosition } from './support/fakes/location';
 import { createPhone } from './support/phone';
@@ -41,6 +41,18 @@ it('says that positions are saved while there is no signal', async () => {
   await act(() => phone.runtime.tracker.handlePositions([buildDevicePosition(fixture.plant)]));
 
   expect(await screen.findByText('Saving location offline · at the plant')).toBeOnTheScreen();
+});
+
+it('leads from the arrival prompt to the status button', async () => {
+  const { fixture, phone } = await openActiveTrip();
+  const { notifications } = phone.device;
+  await openMenuItem('History');
+  await act(() => phone.runtime.tracker.handlePositions([buildDevicePosition(fixture.site)]));
+  const [prompt] = notifications.showNotification.mock.calls.find(([{ title }]) => title.includes('reached'));
+
+  act(() => notifications.tapNotification(prompt));
+
+  expect(await screen.findByRole('button', { name: 'On site' })).toBeOnTheScreen();
 });
 
 it('records a step without the permission, and tells the dispatcher "Location off"', async () => {

@@ -1,9 +1,9 @@
 // These tests mount no React tree: they call the tracker as the background location task does.
 import { isPositionStale } from '@pourpace/shared/rules/staleness';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import { createTrackedLoad, getMinutesAgo } from '../../api/test/support/fleet-builders.ts';
+import { postMessage } from '../../api/test/support/message-builders.ts';
 import { createAssignedLoad, fetchTrip } from '../../api/test/support/order-builders.ts';
 import { fetchMarkers, TRIP_ENDINGS } from '../../api/test/support/position-builders.ts';
 import { enqueueRejection } from '../src/offline/trip-writes';
@@ -11,6 +11,8 @@ import { listSessionTrips } from '../src/tracking/session-trips';
 import { api } from './support/api';
 import { buildDevicePosition } from './support/fakes/location';
 import { createDriverPhone, tapNextStep } from './support/headless-driver';
+import { runWithFullStorage } from './support/storage';
+import { waitForTrip } from './support/trips';
 
 const ROAD = { lat: 53.49, lng: -2.26 };
 
@@ -53,6 +55,14 @@ describe('after a background launch', () => {
     await deliverPosition(phone);
 
     expect(await fetchMarkers(fixture.dispatcher)).toMatchObject([{ load_id: load.id, ...ROAD }]);
+  });
+
+  it('has its texts although `App` is never loaded', () => {
+    jest.isolateModules(() => {
+      require('../src/session/app-runtime');
+
+      expect(require('i18next').t('sharing.serviceTitle')).toBe('Sharing your location');
+    });
   });
 
   it('syncs the offline queue', async () => {
@@ -162,9 +172,8 @@ describe('uploading', () => {
 
   it("uploads a position that the phone's storage has no room for", async () => {
     const { fixture, phone } = await createTripPhone('Departure');
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
-    await deliverPosition(phone);
+    await runWithFullStorage('setItem', () => deliverPosition(phone));
 
     expect(await fetchMarkers(fixture.dispatcher)).toMatchObject([ROAD]);
   });
@@ -191,6 +200,18 @@ describe('uploading', () => {
     await deliverPosition(phone);
 
     expect(listShownTitles(phone, /taken back/)).toEqual(['“Departure” was taken back']);
+  });
+
+  it('shows a notification once although the storage is full', async () => {
+    const { fixture, load, phone } = await createTripPhone('Departure');
+    await postMessage(fixture.dispatcher, load.order_id, 'Use gate B');
+
+    await runWithFullStorage('setItem', async () => {
+      await deliverPosition(phone, { at: getMinutesAgo(1) });
+      await deliverPosition(phone);
+    });
+
+    expect(listShownTitles(phone, /Dana Dispatch/)).toHaveLength(1);
   });
 });
 
@@ -234,6 +255,27 @@ describe('starting and stopping', () => {
       await waitFor(() => expect(location.isUpdating).toBe(false));
     },
   );
+});
+
+describe('when the driver signs out during a trip', () => {
+  it('the dispatcher sees "Location off"', async () => {
+    const { fixture, load, phone } = await createTripPhone('Departure');
+
+    await phone.runtime.auth.signOut();
+
+    await waitForTrip(fixture, load, { location_off: true });
+  });
+
+  it('signing in again clears "Location off"', async () => {
+    const { fixture, load, phone } = await createTripPhone('Departure');
+    await phone.runtime.auth.signOut();
+    await waitForTrip(fixture, load, { location_off: true });
+
+    await phone.runtime.auth.signIn(fixture.driver);
+    await phone.getSession().tripCache.refreshTrips();
+
+    await waitForTrip(fixture, load, { location_off: false });
+  });
 });
 
 describe('the arrival prompt', () => {

@@ -1,3 +1,5 @@
+// The location task shows texts after a background launch, which renders no `App`.
+import '../i18n/i18n';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DeviceServices } from '../device/device-services';

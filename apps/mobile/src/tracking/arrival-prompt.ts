@@ -26,7 +26,8 @@ export async function promptOnArrival(
     id,
     title: t('sharing.arrivalTitle', { name: trip[status.requires_geofence].name }),
     body: t('sharing.arrivalBody', { status: status.name }),
-    subject_type: 'load',
-    subject_id: trip.id,
+    // For a driver an order opens Driver home, which has the status button.
+    subject_type: 'order',
+    subject_id: trip.order_id,
   });
 }

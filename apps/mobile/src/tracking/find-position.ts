@@ -1,13 +1,23 @@
+import { AppState } from 'react-native';
 import type { DevicePosition, LocationService } from '../device/location';
 
 const MAX_POSITION_AGE_MS = 30_000;
 const RECENT_POSITION_TIMEOUT_MS = 200;
 const NEW_POSITION_TIMEOUT_MS = 4800;
 
+/** Android pauses timers in the background, so leaving the app also ends the wait. */
 function waitForPosition(request: Promise<DevicePosition | null>, timeoutMs: number): Promise<DevicePosition | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), timeoutMs);
-    void request.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+    const endWait = (position: DevicePosition | null): void => {
+      clearTimeout(timer);
+      appStateSubscription.remove();
+      resolve(position);
+    };
+    const timer = setTimeout(() => endWait(null), timeoutMs);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') endWait(null);
+    });
+    request.then(endWait, () => endWait(null));
   });
 }
 

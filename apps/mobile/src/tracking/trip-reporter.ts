@@ -20,7 +20,7 @@ export interface TripReporter {
   recordPositions(trip: DriverTrip, positions: DevicePosition[]): Promise<void>;
   /** It never rejects: what was not sent is sent by a later call. */
   sendReports(): Promise<void>;
-  /** Ends a running upload after its current request. */
+  /** Ends a running upload after its current request, and makes one attempt to report an active trip's location off. */
   close(): void;
 }
 
@@ -86,6 +86,8 @@ export function createTripReporter(
     sendReports,
     close() {
       isClosed = true;
+      const trip = findActiveTrip(listSessionTrips(session));
+      if (trip) sendLocationOff(session.api, trip.id, true).catch(() => undefined);
     },
   };
 }

@@ -83,8 +83,9 @@ it.each([
   [{ granted: true, android: { accuracy: 'fine' } }, 'granted'],
   [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
   [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
-  [{ granted: false, status: 'undetermined' }, 'undetermined'],
-  [{ granted: false, status: 'denied' }, 'denied'],
+  [{ granted: false, status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
 ])('reads the permission %j as %s', async (response, expectedPermission) => {
   Location.getForegroundPermissionsAsync.mockResolvedValue(response);
 

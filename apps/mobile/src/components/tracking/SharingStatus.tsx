@@ -2,11 +2,10 @@ import { getDistanceMeters } from '@pourpace/shared/rules/distance';
 import { isPositionStale } from '@pourpace/shared/rules/staleness';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import type { DevicePosition } from '../../device/location';
 import { useSharingRepair, useSharingState } from '../../hooks/use-location-sharing';
 import { useNow } from '../../hooks/use-now';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useIsOffline } from '../../hooks/use-runtime';
 import { formatDistance, joinDetails } from '../../i18n/formatter';
 import type { DriverTrip } from '../../offline/trip-projection';
 import { requestConfirmation } from '../../store/dialog.store';
@@ -28,15 +27,15 @@ function describePosition({ plant, site }: DriverTrip, position: DevicePosition)
 }
 
 function SharingLine({ trip, position }: { trip: DriverTrip; position: DevicePosition | null }): ReactNode {
-  const { isReachable } = useStore(useRuntime().connectionStore);
+  const isOffline = useIsOffline();
   const now = useNow(STALENESS_CHECK_INTERVAL_MS);
   const hasFix = position !== null && !isPositionStale(position.at, now);
   return (
     <Row justify="center">
-      <Icon name="ellipse" size={10} color={hasFix && isReachable ? colors.success : colors.warning} />
+      <Icon name="ellipse" size={10} color={hasFix && !isOffline ? colors.success : colors.warning} />
       <AppText variant="caption" color={colors.secondaryText}>
         {joinDetails(
-          t(isReachable ? 'sharing.on' : 'sharing.offline'),
+          t(isOffline ? 'sharing.offline' : 'sharing.on'),
           hasFix ? describePosition(trip, position) : t('sharing.waitingForFix'),
         )}
       </AppText>

@@ -35,8 +35,14 @@ export function convertPosition({ coords, timestamp }: Location.LocationObject):
   };
 }
 
-function convertPermission({ granted, status, android, ios }: Location.LocationPermissionResponse): LocationPermission {
-  if (!granted) return status === Location.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+function convertPermission({
+  granted,
+  canAskAgain,
+  android,
+  ios,
+}: Location.LocationPermissionResponse): LocationPermission {
+  // Android's `status` is `denied` also when "Only this time" has expired.
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
