@@ -1,5 +1,6 @@
 import type { SocketEventName } from '@pourpace/shared/schemas/socket-events';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryState } from '@tanstack/react-query';
+import { NetworkError } from './api-errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,12 +16,18 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 30_000;
+const RETRY_INTERVAL_MS = 10_000;
+
+/** A request can fail while the socket stays connected, and then no reconnect replaces the outdated data on screen. */
+function getRetryInterval({ state }: { state: QueryState }): number | false {
+  return state.data !== undefined && state.error instanceof NetworkError ? RETRY_INTERVAL_MS : false;
+}
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     // The phone's connectivity state can be wrong, so it never pauses a request.
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS },
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, refetchInterval: getRetryInterval },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
