@@ -42,6 +42,17 @@ test('a trip without signal', async ({ openApp, server }) => {
   await saveScreenshot(page, 'pending-sync');
 });
 
+test('a trip that ends without signal', async ({ openApp, server }) => {
+  const fixture = await createCompanyFixture(server);
+  await createLoadAtStatus(fixture, 'Pouring');
+  const page = await openApp(fixture.driver);
+  await tapButton(page, 'Delivered');
+  await page.context().setOffline(true);
+  await tapButton(page, 'Finish trip');
+  await expect(page.getByText('Pending sync (1)')).toBeVisible();
+  await saveScreenshot(page, 'driver-home-unsent');
+});
+
 test('a step that waits for the dispatcher, with long names', async ({ openApp, server }) => {
   const company = await createCompanyFixture(server);
   const siteName = 'Greater Manchester Combined Authority Interchange, Phase 2 Basement';

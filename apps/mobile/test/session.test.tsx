@@ -69,6 +69,16 @@ it('opens offline on the cached load, with the queued step applied', async () =>
   expect(await screen.findByRole('button', { name: 'On site' })).toBeOnTheScreen();
 });
 
+it('asks the driver to open the app again after a trip that ended offline', async () => {
+  const { phone } = await openDriverHome('Pouring');
+  phone.network.goOffline();
+
+  await pressButton('Delivered');
+  await pressButton('Finish trip');
+
+  expect(await screen.findByText('Open Pourpace when you have a signal')).toBeOnTheScreen();
+});
+
 it('offers Retry instead of signing out when the keychain cannot be read', async () => {
   const { phone } = await openDriverHome();
   const readCredentials = jest.spyOn(phone.device.credentials, 'readCredentials');

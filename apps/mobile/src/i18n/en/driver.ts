@@ -30,6 +30,8 @@ export const driver = {
   finishTitle: 'Finish this trip?',
   finishMessage: '“{{status}}” ends the trip and stops sharing your location. Only dispatch can take it back.',
   finish: 'Finish trip',
+  unsentTitle: 'Open Pourpace when you have a signal',
+  unsentMessage: 'Between trips, your saved entries reach dispatch only while the app is open.',
   permissionTitle: 'Share your location during trips',
   permissionMessage:
     'Pourpace uses your location to confirm that you are at the plant or the site, and to show dispatch and the customer where the truck is, also while the screen is locked. Sharing stops when the trip ends.',

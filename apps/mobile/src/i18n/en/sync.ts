@@ -7,7 +7,7 @@ export const sync = {
   refusedMore: '{{message}} And {{count}} more.',
   refusedSection: 'Not accepted',
   waitingSection: 'Waiting to be sent',
-  waitingHint: 'These are saved on this phone, and are sent in order as soon as there is a signal.',
+  waitingHint: 'These are sent in order as soon as there is a signal and Pourpace is open.',
   dismiss: 'Dismiss',
   dismissAll: 'Dismiss all',
   syncNow: 'Send now',

@@ -10,10 +10,13 @@ import { TripNotes } from '../../components/driver/TripNotes';
 import { TripSection } from '../../components/driver/TripSection';
 import { TicketRow } from '../../components/tickets/TicketRow';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useDriverTrips } from '../../hooks/use-driver-trips';
+import { useQueueState } from '../../hooks/use-queue';
+import { useIsOffline } from '../../hooks/use-runtime';
 import { useCompany } from '../../hooks/use-session';
 import { findCurrentTrip, type DriverTrip } from '../../offline/trip-projection';
 import { colors } from '../../theme/theme';
@@ -45,6 +48,15 @@ function NoCurrentTrip({ hasFinishedTrips }: { hasFinishedTrips: boolean }): Rea
   );
 }
 
+/** In the background only the location task syncs the queue, and that task ends with the trip. */
+function UnsentTripNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { pendingItems } = useQueueState();
+  const isOffline = useIsOffline();
+  if (!isOffline || pendingItems.length === 0) return null;
+  return <Notice tone="info" title={t('driver.unsentTitle')} message={t('driver.unsentMessage')} />;
+}
+
 export function DriverHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { name: companyName, timezone } = useCompany();
@@ -72,6 +84,7 @@ export function DriverHomeScreen(): ReactNode {
       <QueryContent query={tripsQuery}>
         {() => (
           <ScrollBody onRefresh={tripsQuery.refetch}>
+            {currentTrip?.state !== 'active' && <UnsentTripNotice />}
             {currentTrip ? (
               <CurrentTrip trip={currentTrip} />
             ) : (
