@@ -6,6 +6,7 @@ import {
 } from '../../apps/api/test/support/company-fixture.ts';
 import { addTruckAndDriver, createTrackedLoad, getMinutesAgo } from '../../apps/api/test/support/fleet-builders.ts';
 import { createIssuedCertificate, createQualityFixture } from '../../apps/api/test/support/quality-builders.ts';
+import { seedPositions } from '../../dev/server/seed/seed-positions.ts';
 import { openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -36,7 +37,8 @@ async function scrollToEnd(page) {
   await page.getByText('Pour rate').scrollIntoViewIfNeeded();
 }
 
-test('the live map', async ({ openApp, seedLogins }) => {
+test('the live map', async ({ openApp, seedLogins, server }) => {
+  await seedPositions(server);
   const page = await openApp(seedLogins.dispatcher);
   await openMenuItem(page, 'Map');
   await saveScreenshot(page, 'live-map');
@@ -78,7 +80,8 @@ test('trucks without a signal, with long names', async ({ openApp, server }) => 
   await saveScreenshot(customerPage, 'customer-order-stale');
 });
 
-test("a customer's orders", async ({ openApp, seedLogins }) => {
+test("a customer's orders", async ({ openApp, seedLogins, server }) => {
+  await seedPositions(server);
   const page = await openApp(seedLogins.customer);
   await saveScreenshot(page, 'customer-orders');
   await tapButton(page, /Harbor Tower/);
