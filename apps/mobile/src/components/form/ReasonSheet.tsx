@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { Chip, ChipGroup } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { FormError } from './FormError';
-import { TextField } from './TextField';
+import { ReasonField } from './ReasonField';
 import { useAppForm } from './use-app-form';
 
 interface ReasonSheetProps {
@@ -33,7 +32,7 @@ export function ReasonSheet({
   ...sheetProps
 }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, formState, setValue, createSubmitHandler } = useAppForm(reasonInputSchema, { reason: '' });
+  const { control, formState, createSubmitHandler } = useAppForm(reasonInputSchema, { reason: '' });
   const currentReason = useWatch({ control, name: 'reason' });
   const submitReason = createSubmitHandler(async ({ reason }) => {
     await onConfirm(reason);
@@ -56,17 +55,7 @@ export function ReasonSheet({
       }
     >
       {children}
-      <ChipGroup>
-        {commonReasons.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            selected={reason === currentReason}
-            onPress={() => setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </ChipGroup>
-      <TextField control={control} name="reason" label={t('form.reason')} multiline />
+      <ReasonField control={control} name="reason" label={t('form.reason')} commonReasons={commonReasons} />
     </Sheet>
   );
 }

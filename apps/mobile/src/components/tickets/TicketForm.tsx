@@ -11,10 +11,10 @@ import { joinDetails } from '../../i18n/formatter';
 import { CheckboxField } from '../form/CheckboxField';
 import { FormScreen } from '../form/FormScreen';
 import { NumberField } from '../form/NumberField';
+import { ReasonField } from '../form/ReasonField';
 import { TextField } from '../form/TextField';
 import { useAppForm } from '../form/use-app-form';
 import { Button } from '../ui/Button';
-import { Chip, ChipGroup } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { showSuccess } from '../ui/Toast';
@@ -37,11 +37,8 @@ export function TicketForm({ trip }: { trip: Trip }): ReactNode {
     unsigned: Boolean(entries?.unsigned_reason),
     unsigned_reason: entries?.unsigned_reason ?? '',
   };
-  const { control, formState, setValue, createSubmitHandler } = useAppForm(
-    createLoadTicketSchema(trip.volume),
-    defaultValues,
-  );
-  const [isUnsigned, unsignedReason] = useWatch({ control, name: ['unsigned', 'unsigned_reason'] });
+  const { control, formState, createSubmitHandler } = useAppForm(createLoadTicketSchema(trip.volume), defaultValues);
+  const isUnsigned = useWatch({ control, name: 'unsigned' });
 
   const saveTicket = createSubmitHandler(async (input) => {
     await enqueueTicket(input);
@@ -77,19 +74,12 @@ export function TicketForm({ trip }: { trip: Trip }): ReactNode {
         autoCorrect={false}
       />
       {isUnsigned ? (
-        <>
-          <TextField control={control} name="unsigned_reason" label={t('tickets.unsignedReason')} />
-          <ChipGroup>
-            {t('tickets.unsignedReasons', { returnObjects: true }).map((reason) => (
-              <Chip
-                key={reason}
-                label={reason}
-                selected={reason === unsignedReason}
-                onPress={() => setValue('unsigned_reason', reason, { shouldValidate: true })}
-              />
-            ))}
-          </ChipGroup>
-        </>
+        <ReasonField
+          control={control}
+          name="unsigned_reason"
+          label={t('tickets.unsignedReason')}
+          commonReasons={t('tickets.unsignedReasons', { returnObjects: true })}
+        />
       ) : (
         <SignatureField control={control} name="signature_path" label={t('tickets.signature')} />
       )}
