@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { getBody } from '../../api/test/support/api-client.ts';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import {
@@ -130,6 +131,17 @@ describe('the truck sheet', () => {
 
     const { points } = (await screen.findByTestId('map-line')).props;
     expect([points[0].lat, points.at(-1).lat]).toEqual([53.51, 53.5]);
+  });
+
+  it("closes on Android's back button, and the map stays open", async () => {
+    const { fixture } = await createFleet();
+    await openLiveMap(fixture.dispatcher);
+    await pressMarker(TRUCK_LABEL);
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Open load')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText(TRUCK_LABEL)).toBeOnTheScreen();
   });
 
   it("opens the order's thread", async () => {

@@ -101,6 +101,19 @@ it('opens the thread when its system notification is tapped', async () => {
   expect(await screen.findByText('No messages on this order')).toBeOnTheScreen();
 });
 
+it('opens the thread whose system notification launched the app', async () => {
+  const fixture = await createCompanyFixture(api);
+  const { order_id } = await createAssignedLoad(fixture);
+  const phone = await createPhone(fixture.driver);
+  jest
+    .spyOn(phone.device.notifications, 'addTapListener')
+    .mockImplementationOnce((listener) => listener({ subject_type: 'thread', subject_id: order_id }));
+
+  await phone.restartApp();
+
+  expect(await screen.findByText('No messages on this order')).toBeOnTheScreen();
+});
+
 it("registers the phone's push token", async () => {
   const phone = await createPhone((await createCompanyFixture(api)).driver);
   phone.device.notifications.requestPushToken.mockResolvedValue('device-token');

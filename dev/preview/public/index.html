@@ -35,6 +35,14 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, a multiline field grows with its text and an unchecked box has no fill. */
+      textarea {
+        field-sizing: content;
+      }
+      input[type='checkbox'] + div {
+        border-radius: inherit;
+        background-color: transparent;
+      }
       #device-controls {
         position: absolute;
         z-index: 1;

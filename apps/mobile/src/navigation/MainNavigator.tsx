@@ -22,7 +22,8 @@ function RoleTabs(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { role } = useProfile();
-  const unreadMessageCount = useUnreadCounts().message_count;
+  const count = useUnreadCounts().message_count;
+  const unreadOptions = { tabBarBadge: count, tabBarAccessibilityLabel: t('messages.tabWithUnread', { count }) };
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -45,7 +46,7 @@ function RoleTabs(): ReactNode {
             title: t(`menu.${name}`),
             tabBarAccessibilityLabel: t(`menu.${name}`),
             tabBarIcon: ({ focused, color }) => <Icon name={getMenuIcon(name, focused)} size={22} color={color} />,
-            tabBarBadge: name === 'Messages' && unreadMessageCount > 0 ? unreadMessageCount : undefined,
+            ...(name === 'Messages' && count > 0 && unreadOptions),
           }}
         />
       ))}

@@ -18,6 +18,9 @@ import { signedInScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+// By default iOS 26 goes back on a swipe anywhere, which competes with the signature, the maps and the board.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const navigationTheme: Theme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background, card: colors.bar, primary: colors.accent },
@@ -52,7 +55,7 @@ export function RootNavigator(): ReactNode {
         theme={navigationTheme}
         linking={auth.status === 'signed_out' ? signedOutLinking : undefined}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
           {Object.entries(selectScreens(auth)).map(([name, component]) => (
             <Stack.Screen key={name} name={name} navigationKey={navigationKey} component={component as ComponentType} />
           ))}

@@ -34,7 +34,7 @@ export const roleColors: Record<Role, string> = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { tile: 12, control: 14, card: 18, sheet: 26, pill: 999 };
-export const sizes = { touchTarget: 48, control: 52, driverButton: 76 };
+export const sizes = { touchTarget: 48, control: 52, header: 64, driverButton: 76 };
 
 export const fonts = {
   regular: 'PlusJakartaSans_400Regular',

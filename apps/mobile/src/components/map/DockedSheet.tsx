@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useBackButton } from '../../hooks/use-back-button';
 import { colors, radii, spacing } from '../../theme/theme';
 import { Entrance } from '../ui/Entrance';
 
@@ -13,6 +14,7 @@ interface DockedSheetProps {
 
 /** A non-modal sheet that a downward swipe closes. It is laid out below the map, which must keep its logo visible. */
 export function DockedSheet({ onClose, children }: DockedSheetProps): ReactNode {
+  useBackButton(onClose);
   const swipeDown = Gesture.Pan()
     .activeOffsetY(CLOSING_SWIPE_DISTANCE)
     .runOnJS(true)

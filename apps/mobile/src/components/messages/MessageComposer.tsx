@@ -19,8 +19,9 @@ function QuickReplies({ onSend }: { onSend(body: string): void }): ReactNode {
   const { t } = useTranslation();
   const lastTap = useRef({ reply: '', time: 0 });
   const sendReply = (reply: string): void => {
-    const isDoubleTap = reply === lastTap.current.reply && Date.now() - lastTap.current.time < DOUBLE_TAP_MS;
-    lastTap.current = { reply, time: Date.now() };
+    const time = performance.now();
+    const isDoubleTap = reply === lastTap.current.reply && time - lastTap.current.time < DOUBLE_TAP_MS;
+    lastTap.current = { reply, time };
     if (!isDoubleTap) onSend(reply);
   };
   return (
@@ -90,7 +91,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  text: { minHeight: sizes.touchTarget, maxHeight: 128 },
+  text: { minHeight: sizes.touchTarget, maxHeight: 128, paddingVertical: 14 },
   sendButton: {
     width: sizes.control,
     height: sizes.control,

@@ -6,6 +6,9 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
 
+/** A longer value, such as "1,250.50 m³", needs smaller type to fit a third of a card on a 360-point screen. */
+const MAX_FULL_SIZE_LENGTH = 10;
+
 interface FigureProps {
   label: string;
   value: string;
@@ -19,7 +22,12 @@ export function Figure({ label, value, color }: FigureProps): ReactNode {
       <AppText variant="caption" color={colors.secondaryText}>
         {label}
       </AppText>
-      <AppText variant="subtitle" color={color} numberOfLines={2}>
+      <AppText
+        variant="subtitle"
+        color={color}
+        numberOfLines={2}
+        style={value.length > MAX_FULL_SIZE_LENGTH && { fontSize: 14 }}
+      >
         {value}
       </AppText>
     </Column>

@@ -17,6 +17,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Defaults to a chevron if the row has `onPress`. */
   trailing?: ReactNode;
+  /** For screen readers; `trailing` shows the selection. */
+  selected?: boolean;
   onPress?(): void;
   /** Shown below, at the card's full width. */
   children?: ReactNode;
@@ -29,6 +31,7 @@ export function ListRow({
   iconColor,
   leading,
   trailing,
+  selected,
   onPress,
   children,
 }: ListRowProps): ReactNode {
@@ -53,7 +56,7 @@ export function ListRow({
   );
   const style = [cardStyles.surface, styles.row];
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable aria-selected={selected} onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -32,6 +32,7 @@ export function OptionRow({ option, selected, onPress }: OptionRowProps): ReactN
       icon={option.icon}
       iconColor={option.iconColor}
       trailing={selected && <Icon name="checkmark-circle" size={24} color={colors.accent} />}
+      selected={selected}
       onPress={onPress}
     />
   );

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
+import type { QueryState } from '../../hooks/query-state';
 import { ErrorState } from './EmptyState';
 import { Entrance } from './Entrance';
+import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 
-/** The part of a TanStack Query result that the loading and error states need. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  refetch(): Promise<unknown>;
-}
+export type { QueryState };
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
@@ -18,5 +15,10 @@ interface QueryContentProps<Data> {
 /** Shows a skeleton, an error with Retry, or the data. Data that has loaded stays visible when a refetch fails. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) return <Entrance style={{ flex: 1 }}>{children(query.data)}</Entrance>;
-  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+  if (!query.error) return <Skeleton />;
+  return (
+    <ScrollBody>
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    </ScrollBody>
+  );
 }

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { QueryState } from '../../hooks/query-state';
 import { colors, spacing } from '../../theme/theme';
 import { EmptyState, ErrorState, type EmptyStateProps } from './EmptyState';
-import { QueryContent, type QueryState } from './QueryContent';
+import { QueryContent } from './QueryContent';
 import { ScrollBody } from './ScrollBody';
 import { SectionTitle } from './SectionTitle';
 import { useRefreshControl } from './use-refresh-control';

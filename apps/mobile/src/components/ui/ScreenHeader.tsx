@@ -2,7 +2,7 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme/theme';
+import { colors, sizes, spacing } from '../../theme/theme';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ export function ScreenHeader({ title, subtitle, actions, isTab }: ScreenHeaderPr
         />
       )}
       {hasBackButton && <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />}
-      <Column fill style={!isTab && !hasBackButton && styles.titleWithoutButton}>
+      <Column fill style={[styles.title, !isTab && !hasBackButton && styles.titleWithoutButton]}>
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}
         </AppText>
@@ -47,6 +47,7 @@ export function ScreenHeader({ title, subtitle, actions, isTab }: ScreenHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  header: { minHeight: sizes.header, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  title: { paddingRight: spacing.md },
   titleWithoutButton: { paddingLeft: spacing.md },
 });

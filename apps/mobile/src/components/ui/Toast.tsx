@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '../../i18n/describe-error';
-import { colors, radii, typography } from '../../theme/theme';
+import { colors, radii, sizes, typography } from '../../theme/theme';
 
 interface Toast {
   title: string;
@@ -39,7 +39,8 @@ export function ToastHost(): ReactNode {
     <FlashMessage
       floating
       position="top"
-      statusBarHeight={insets.top}
+      // Below the header, whose buttons must stay reachable.
+      statusBarHeight={insets.top + sizes.header}
       style={styles.toast}
       textStyle={styles.message}
     />

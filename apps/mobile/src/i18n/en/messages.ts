@@ -1,6 +1,7 @@
 export const messages = {
   inboxSubtitle: 'One thread per order',
   unreadCount: '{{count}} unread',
+  tabWithUnread: 'Messages, {{count}} unread',
   newCount: '{{count}} new',
   preview: '{{sender}}: {{body}}',
   you: 'You',

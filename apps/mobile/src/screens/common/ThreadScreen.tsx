@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useIsVisible } from '../../hooks/use-is-visible';
 import { useThread, useThreadMessages } from '../../hooks/use-messages';
 import { useMarkRead } from '../../hooks/use-notifications';
@@ -31,11 +32,13 @@ function ThreadMessages({ orderId }: { orderId: string }): ReactNode {
     return (
       <QueryContent query={query}>
         {() => (
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('messages.emptyThreadTitle')}
-            message={t('messages.emptyThreadMessage')}
-          />
+          <ScrollBody>
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('messages.emptyThreadTitle')}
+              message={t('messages.emptyThreadMessage')}
+            />
+          </ScrollBody>
         )}
       </QueryContent>
     );
