@@ -44,7 +44,7 @@ test('a driver completes a ticket without signal', async ({ openApp, server }) =
   await saveScreenshot(page, 'ticket-form-unsigned');
   await tapButton(page, 'Save ticket');
   await page.context().setOffline(false);
-  await expect(page.getByRole('button', { name: 'Share as PDF' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Share PDF' })).toBeVisible();
   await saveScreenshot(page, 'ticket-unsigned');
 });
 

@@ -149,7 +149,7 @@ describe('the truck sheet', () => {
     await openLiveMap(fixture.dispatcher);
     await pressMarker(TRUCK_LABEL);
 
-    await pressButton('Message');
+    await pressButton('Chat');
 
     expect(await screen.findByText('Dispatch, drivers and the customer')).toBeOnTheScreen();
   });

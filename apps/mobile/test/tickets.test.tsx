@@ -98,7 +98,7 @@ it("shares the ticket as a PDF from the customer's order", async () => {
   await pressButton(/Harbor Tower/);
   await pressButton(/Load 1/);
 
-  await pressButton('Share as PDF');
+  await pressButton('Share PDF');
 
   await waitFor(() =>
     expect(device.files.shareFile).toHaveBeenCalledWith(

@@ -31,10 +31,11 @@ export function formatNumber(value: Decimal.Value, fractionDigits = 0): string {
   return fraction ? `${groupedDigits}.${fraction}` : groupedDigits;
 }
 
-/** "64 min" or, from 100 minutes, "2 h 5 min". */
+/** "64 min" or, from 100 minutes, "2 h" or "2 h 5 min". */
 export function formatDuration(totalMinutes: number): string {
   const minutes = Math.round(totalMinutes);
   if (minutes < 100) return t('format.minutes', { minutes });
+  if (minutes % 60 === 0) return t('format.hours', { hours: minutes / 60 });
   return t('format.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useLiveTruck, type LiveTruck } from '../../hooks/use-live-positions';
 import { useNow } from '../../hooks/use-now';
-import { usePermission } from '../../hooks/use-session';
 import { formatNumber, joinDetails, NO_VALUE } from '../../i18n/formatter';
 import { colors, spacing } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
@@ -90,7 +89,6 @@ function TripFigures({ load, truck }: TruckProps): ReactNode {
 export function TruckSheet({ load, onClose }: { load: FleetLoad; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canWriteMessages = usePermission('messages:write');
   const truck = useLiveTruck(load);
   return (
     <DockedSheet onClose={onClose}>
@@ -102,7 +100,7 @@ export function TruckSheet({ load, onClose }: { load: FleetLoad; onClose(): void
           fill
           variant="secondary"
           icon="chatbubble"
-          label={t(canWriteMessages ? 'tracking.message' : 'menu.Messages')}
+          label={t('driver.chat')}
           onPress={() => navigation.navigate('Thread', { orderId: load.order_id })}
         />
         <Button

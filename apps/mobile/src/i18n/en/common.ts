@@ -81,11 +81,24 @@ export const format = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   meters: '{{value}} m',
   kilometers: '{{value}} km',
   stepProgress: 'Step {{reachedCount}} of {{stepCount}}',
   volumeProgress: '{{delivered}} of {{ordered}} delivered',
+} as const;
+
+export const units = {
+  meters: 'm',
+  millimeters: 'mm',
+  squareMillimeters: 'mm²',
+  kilonewtons: 'kN',
+  megapascals: 'MPa',
+  percent: '%',
+  celsius: '°C',
+  minutes: 'min',
+  days: 'days',
 } as const;
 
 export const form = {

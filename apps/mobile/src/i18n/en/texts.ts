@@ -16,7 +16,7 @@ import { tickets } from './tickets';
 import { tracking } from './tracking';
 import { tripStatuses } from './trip-statuses';
 import { users } from './users';
-import { common, form, format, loadStates, menu, orderStates, roles } from './common';
+import { common, form, format, loadStates, menu, orderStates, roles, units } from './common';
 import { commonErrorReasons, errorCodes } from './errors';
 import { sharing } from './sharing';
 import { sync } from './sync';
@@ -56,6 +56,7 @@ export const englishTexts = {
   menu,
   orderStates,
   roles,
+  units,
   errorCodes,
   errorReasons,
   ...topics,

@@ -27,7 +27,7 @@ export const tickets = {
   minutesFromLoading: '{{minutes}} min from loading',
   pourBy: 'Pour by',
   completed: 'Completed',
-  share: 'Share as PDF',
+  share: 'Share PDF',
 
   complete: 'Complete ticket',
   correct: 'Correct ticket',

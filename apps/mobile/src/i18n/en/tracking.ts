@@ -41,6 +41,5 @@ export const tracking = {
   speed: 'Speed',
   speedKmh: '{{speed}} km/h',
   volume: 'Volume',
-  message: 'Message',
   openLoad: 'Open load',
 } as const;

@@ -4,8 +4,8 @@ import { SuggestionsScreen } from '../../screens/dispatcher/SuggestionsScreen';
 import type { ScreenComponents } from '../routes';
 
 export type BoardRoutes = {
-  /** Defaults to today and all plants. */
-  Board: { date?: string; plantId?: string } | undefined;
+  /** Defaults to today and all plants. `focusTime` is the timestamp that the timeline opens at. */
+  Board: { date?: string; plantId?: string; focusTime?: string } | undefined;
   Attention: undefined;
   /** `from` and `to` are timestamps. */
   Suggestions: { from: string; to: string; plantId?: string };
