@@ -4,14 +4,18 @@ import type { DateTimePickerProps } from '@pourpace/mobile/src/device/date-time-
 import { colors, fonts, radii } from '@pourpace/mobile/src/theme/theme';
 import { formatTimestamp } from '@pourpace/shared/rules/time';
 import { DateTime } from 'luxon';
-import { useState, type ReactNode } from 'react';
+import { useState, type FocusEvent, type ReactNode } from 'react';
 
-const inputStyle = {
-  padding: 14,
-  border: `1px solid ${colors.strongBorder}`,
-  borderRadius: radii.control,
-  background: colors.card,
-  font: `16px ${fonts.regular}`,
+const inputProps = {
+  style: {
+    padding: 14,
+    border: `1px solid ${colors.strongBorder}`,
+    borderRadius: radii.control,
+    background: colors.card,
+    font: `16px ${fonts.regular}`,
+  },
+  // `SheetBody` measures the focused field with a React Native method, which a plain DOM input lacks.
+  onFocus: (event: FocusEvent) => event.stopPropagation(),
 };
 
 export function BrowserDateTimePicker({
@@ -40,7 +44,7 @@ export function BrowserDateTimePicker({
         aria-label="Picker date"
         value={date}
         onChange={(event) => setDate(event.target.value)}
-        style={inputStyle}
+        {...inputProps}
       />
       {mode === 'datetime' && (
         <input
@@ -48,7 +52,7 @@ export function BrowserDateTimePicker({
           aria-label="Picker time"
           value={time}
           onChange={(event) => setTime(event.target.value)}
-          style={inputStyle}
+          {...inputProps}
         />
       )}
     </Sheet>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { bodyStyles } from '../ui/ScrollBody';
 
-/** Keeps the focused field above the footer, which moves up with the keyboard. */
-const FOCUSED_FIELD_OFFSET = 120;
+/** Keeps the focused field above the footer and its `FormError`, which move up with the keyboard. */
+const FOCUSED_FIELD_OFFSET = 144;
 
 /** A `ScrollBody` that scrolls the focused field clear of the keyboard. */
 export function FormBody({ children }: { children: ReactNode }): ReactNode {

@@ -73,6 +73,7 @@ export function TicketForm({ trip }: { trip: Trip }): ReactNode {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      <CheckboxField control={control} name="unsigned" label={t('tickets.unsigned')} />
       {isUnsigned ? (
         <ReasonField
           control={control}
@@ -83,7 +84,6 @@ export function TicketForm({ trip }: { trip: Trip }): ReactNode {
       ) : (
         <SignatureField control={control} name="signature_path" label={t('tickets.signature')} />
       )}
-      <CheckboxField control={control} name="unsigned" label={t('tickets.unsigned')} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme/theme';
@@ -10,6 +10,7 @@ import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 
 interface SheetProps {
   title: string;
@@ -63,12 +64,7 @@ export function Sheet({
           {fullHeight ? (
             children
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.section, footer ? styles.contentAboveFooter : null]}
-            >
-              {children}
-            </ScrollView>
+            <SheetBody style={[styles.section, footer ? styles.contentAboveFooter : null]}>{children}</SheetBody>
           )}
           {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
         </Entrance>

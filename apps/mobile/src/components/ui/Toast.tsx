@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '../../i18n/describe-error';
-import { colors, radii, sizes, typography } from '../../theme/theme';
+import { colors, radii, sizes, spacing, typography } from '../../theme/theme';
 
 interface Toast {
   title: string;
@@ -48,6 +48,13 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { borderRadius: radii.control, borderWidth: 1, borderColor: colors.strongBorder },
+  toast: {
+    marginTop: 0,
+    marginLeft: spacing.lg,
+    marginRight: spacing.lg,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+  },
   message: { ...typography.caption, color: colors.text },
 });
