@@ -19,7 +19,7 @@ export interface LocationService {
   openPermissionSettings(): Promise<void>;
   /** Opens the phone's location switch or, where an app cannot link to it, the closest settings page. */
   openServiceSettings(): Promise<void>;
-  /** The latest known position, if it is at most `maxAgeMs` old and accurate enough to verify an arrival. */
+  /** The latest known position, if it is at most `maxAgeMs` old and accurate to 100 m. */
   getRecentPosition(maxAgeMs: number): Promise<DevicePosition | null>;
   /** Waits for a new fix. It may never settle; `findPosition` adds the timeout. */
   getCurrentPosition(): Promise<DevicePosition>;

@@ -10,6 +10,7 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
 }));
@@ -51,6 +52,12 @@ it('requests updates that continue while the truck is parked and the screen is l
     activityType: Location.ActivityType.AutomotiveNavigation,
     foregroundService: { notificationTitle: NOTICE.title, notificationBody: NOTICE.body },
   });
+});
+
+it('requests a last known position only if it is recent and accurate', async () => {
+  await expoLocation.getRecentPosition(30_000);
+
+  expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 30_000, requiredAccuracy: 100 });
 });
 
 it('converts the speed to km/h and rounds the heading and the time', async () => {

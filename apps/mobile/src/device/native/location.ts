@@ -6,6 +6,8 @@ import type { DevicePosition, LocationPermission, LocationService } from '../loc
 
 export const LOCATION_TASK_NAME = 'trip-location';
 const KMH_PER_METER_PER_SECOND = 3.6;
+/** Before a trip, the last known position often comes from a cell tower and lies outside the plant's geofence. */
+const RECENT_POSITION_ACCURACY_METERS = 100;
 
 const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,
@@ -56,7 +58,8 @@ export const expoLocation: LocationService = {
       ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : Linking.openSettings(),
   async getRecentPosition(maxAgeMs) {
-    const location = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
+    const options = { maxAge: maxAgeMs, requiredAccuracy: RECENT_POSITION_ACCURACY_METERS };
+    const location = await Location.getLastKnownPositionAsync(options);
     return location && convertPosition(location);
   },
   async getCurrentPosition() {
