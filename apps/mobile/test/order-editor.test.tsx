@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../../api/test/support/api-client.ts';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import { createDraftOrder } from '../../api/test/support/order-builders.ts';
@@ -66,6 +66,20 @@ describe('a new order', () => {
     expect(await fetchOrders(fixture)).toMatchObject([{ state: 'confirmed' }]);
   });
 
+  it('takes its load size from a truck that changed while the editor was closed', async () => {
+    const { admin, dispatcher, truck } = await createCompanyFixture(api);
+    const { runtime } = await openOrders(dispatcher);
+    await pressButton('New order');
+    await screen.findByLabelText('Load size');
+    await pressButton('Back');
+    await admin.patch(`/trucks/${truck.id}`, { capacity: '10' });
+    await act(() => runtime.queryClient.invalidateQueries());
+
+    await pressButton('New order');
+
+    await waitFor(() => expect(screen.getByLabelText('Load size')).toHaveDisplayValue('10'));
+  });
+
   it('names the record that the company lacks', async () => {
     const { dispatcher, mix } = await createCompanyFixture(api);
     await dispatcher.delete(`/mix-designs/${mix.id}`);
@@ -125,6 +139,19 @@ describe('a stored order', () => {
 
     await screen.findByText('Load 3 · 5.00 m³');
     expect(await fetchOrder(pour)).toMatchObject({ volume: '21.00', purchase_order: 'HB-3021' });
+  });
+
+  it('opens with the values that changed while its editor was closed', async () => {
+    const pour = await createPour(api);
+    await openEditor(pour);
+    await screen.findByLabelText('Volume');
+    await pressButton('Back');
+    await patchOrder(pour, { volume: '30' });
+    await screen.findByText('30.00 m³');
+
+    await pressButton('Edit order');
+
+    expect(await screen.findByLabelText('Volume')).toHaveDisplayValue('30');
   });
 
   it('is cancelled without a question about unsaved input', async () => {

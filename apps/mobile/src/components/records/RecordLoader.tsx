@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { QueryContent, type QueryState } from '../ui/QueryContent';
-import { Screen } from '../ui/Screen';
+import type { QueryState } from '../ui/QueryContent';
+import { PendingScreen } from './PendingScreen';
 
 interface RecordLoaderProps<Item> {
   /** The screen's title until the record has loaded. */
@@ -19,9 +19,5 @@ export function RecordLoader<Item>({ title, id, query, children }: RecordLoaderP
 
   const record = hasSettled ? query.data : undefined;
   if (!id || record) return children(record);
-  return (
-    <Screen title={title}>
-      <QueryContent query={{ data: undefined, error: query.error, refetch: query.refetch }}>{() => null}</QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }

@@ -2,20 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listMissingRecords, MissingRecords } from '../../components/orders/editor/MissingRecords';
 import { OrderForm } from '../../components/orders/editor/OrderForm';
-import { QueryContent, type QueryState } from '../../components/ui/QueryContent';
+import { PendingScreen } from '../../components/records/PendingScreen';
+import { RecordLoader } from '../../components/records/RecordLoader';
 import { Screen } from '../../components/ui/Screen';
 import { useOrderOptions } from '../../hooks/use-order-options';
 import { useOrder } from '../../hooks/use-orders';
 import type { RouteProps } from '../../navigation/routes';
-
-/** The loading or error state of a query that has no data yet. */
-function PendingScreen({ title, query }: { title: string; query: QueryState<unknown> }): ReactNode {
-  return (
-    <Screen title={title}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
-  );
-}
 
 function NewOrderEditor(): ReactNode {
   const { t } = useTranslation();
@@ -35,9 +27,14 @@ function StoredOrderEditor({ orderId }: { orderId: string }): ReactNode {
   const { t } = useTranslation();
   const orderQuery = useOrder(orderId);
   const optionsQuery = useOrderOptions();
-  if (!orderQuery.data) return <PendingScreen title={t('orders.editor.editTitle')} query={orderQuery} />;
-  if (!optionsQuery.data) return <PendingScreen title={t('orders.editor.editTitle')} query={optionsQuery} />;
-  return <OrderForm order={orderQuery.data} options={optionsQuery.data} />;
+  const title = t('orders.editor.editTitle');
+  const options = optionsQuery.data;
+  if (!options) return <PendingScreen title={title} query={optionsQuery} />;
+  return (
+    <RecordLoader title={title} id={orderId} query={orderQuery}>
+      {(order) => <OrderForm order={order} options={options} />}
+    </RecordLoader>
+  );
 }
 
 export function OrderEditorScreen({ route }: RouteProps<'OrderEditor'>): ReactNode {

@@ -5,9 +5,8 @@ import uuid from 'react-native-uuid';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useAppForm } from '../../components/form/use-app-form';
 import { SampleFields } from '../../components/quality/SampleFields';
+import { PendingScreen } from '../../components/records/PendingScreen';
 import { Button } from '../../components/ui/Button';
-import { QueryContent } from '../../components/ui/QueryContent';
-import { Screen } from '../../components/ui/Screen';
 import { useEnqueueSample, useSampleOptions, type SampleOptions } from '../../hooks/use-sample-entry';
 import { useSamples } from '../../hooks/use-samples';
 import type { RouteProps } from '../../navigation/routes';
@@ -46,13 +45,7 @@ function SampleForm({ loads, standards, onSaved }: SampleOptions & { onSaved(sam
 export function SampleEntryScreen({ navigation }: RouteProps<'SampleEntry'>): ReactNode {
   const { t } = useTranslation();
   const optionsQuery = useSampleOptions();
-  if (!optionsQuery.data) {
-    return (
-      <Screen title={t('quality.samples.add')}>
-        <QueryContent query={optionsQuery}>{() => null}</QueryContent>
-      </Screen>
-    );
-  }
+  if (!optionsQuery.data) return <PendingScreen title={t('quality.samples.add')} query={optionsQuery} />;
   return (
     <SampleForm
       loads={optionsQuery.data.loads}

@@ -50,5 +50,6 @@ export function useOrderForm(order: Order | undefined, options: OrderOptions): O
   useFieldSuggestion(form, 'plant_id', suggestions?.plant_id);
   useFieldSuggestion(form, 'mix_id', suggestions?.mix_id);
   useFieldSuggestion(form, 'pour_rate', suggestions?.pour_rate);
+  useFieldSuggestion(form, 'load_size', order ? undefined : load_size);
   return form;
 }
