@@ -87,6 +87,18 @@ describe('the assignment sheet', () => {
     expect(await findBlock(/09:00.*To assign/)).toBeOnTheScreen();
   });
 
+  it('opens its load from the list of unassigned loads', async () => {
+    const fixture = await createCompanyFixture(api);
+    await createPlannedLoad(fixture, AT_NINE);
+    await openTomorrowsBoard(fixture.dispatcher);
+    await pressButton('To assign');
+    await pressButton('09:00 · Harbor Tower');
+
+    await pressButton('Open load');
+
+    expect(await screen.findByRole('button', { name: 'Cancel load' })).toBeOnTheScreen();
+  });
+
   it('stays open with the error when saving fails', async () => {
     const fixture = await createCompanyFixture(api);
     await createPlannedLoad(fixture, AT_NINE);

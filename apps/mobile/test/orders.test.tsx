@@ -55,6 +55,16 @@ describe('an order', () => {
     expect(await screen.findByText('Due 09:20 · MX-204')).toBeOnTheScreen();
   });
 
+  it('opens a load that has no truck', async () => {
+    const pour = await createPour(api);
+    await openOrder(pour.dispatcher, pour.order);
+    await pressButton('Load 2 · 8.00 m³');
+
+    await pressButton('Open load');
+
+    expect(await screen.findByRole('button', { name: 'Cancel load' })).toBeOnTheScreen();
+  });
+
   it('offers a manager no change', async () => {
     const pour = await createPour(api);
 

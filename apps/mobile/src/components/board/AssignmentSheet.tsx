@@ -67,11 +67,11 @@ interface AssignmentSheetProps {
   /** A load that has not started. Its `truck_id` and `driver_id` are the initial selection. */
   load: AssignableLoad;
   onClose(): void;
-  /** Shown below the fields. */
-  children?: ReactNode;
+  /** Adds "Open load", which calls this after `onClose`. */
+  onOpenLoad?(loadId: string): void;
 }
 
-export function AssignmentSheet({ load, onClose, children }: AssignmentSheetProps): ReactNode {
+export function AssignmentSheet({ load, onClose, onOpenLoad }: AssignmentSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const form = useAssignmentForm(load);
@@ -93,6 +93,11 @@ export function AssignmentSheet({ load, onClose, children }: AssignmentSheetProp
       onSuccess: closeWithResult,
       onError: (error) => form.setError('root', { message: describeError(error) }),
     });
+
+  const openLoad = (): void => {
+    onClose();
+    onOpenLoad?.(load.id);
+  };
 
   const footer = (
     <>
@@ -124,7 +129,7 @@ export function AssignmentSheet({ load, onClose, children }: AssignmentSheetProp
   return (
     <Sheet title={load.site_name} subtitle={describeLoad(load, formatter)} footer={footer} onClose={onClose}>
       <AssignmentFields form={form} />
-      {children}
+      {onOpenLoad && <Button variant="text" label={t('board.openLoad')} onPress={openLoad} />}
     </Sheet>
   );
 }

@@ -2,14 +2,12 @@ import { isLoadUnstarted } from '@pourpace/shared/rules/order-state';
 import type { BoardLoad } from '@pourpace/shared/schemas/dispatch';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAssignLoad, useUnassignLoad } from '../../hooks/use-dispatch';
 import { useDevice } from '../../hooks/use-runtime';
 import { usePermission } from '../../hooks/use-session';
 import { hasErrorCode } from '../../services/api-errors';
 import { colors } from '../../theme/theme';
-import { Button } from '../ui/Button';
 import { showError } from '../ui/Toast';
 import { AssignmentSheet } from './AssignmentSheet';
 import type { BoardLayout } from './board-layout';
@@ -20,7 +18,6 @@ import { UnassignedSheet } from './UnassignedSheet';
 
 /** The grid, and what a tap or a drop on it does. */
 export function BoardDay({ layout }: { layout: BoardLayout }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const canAssign = usePermission('loads:write');
@@ -29,17 +26,20 @@ export function BoardDay({ layout }: { layout: BoardLayout }): ReactNode {
   const [selectedLoad, setSelectedLoad] = useState<BoardLoad | null>(null);
   const [isUnassignedOpen, setIsUnassignedOpen] = useState(false);
 
+  const openLoadDetail = useCallback(
+    (loadId: string) => {
+      setIsUnassignedOpen(false);
+      navigation.navigate('LoadDetail', { loadId });
+    },
+    [navigation],
+  );
   const openLoad = useCallback(
     (load: BoardLoad) => {
       if (canAssign && isLoadUnstarted(load.state)) setSelectedLoad(load);
-      else navigation.navigate('LoadDetail', { loadId: load.id });
+      else openLoadDetail(load.id);
     },
-    [canAssign, navigation],
+    [canAssign, openLoadDetail],
   );
-  const openLoadDetail = (load: BoardLoad): void => {
-    setSelectedLoad(null);
-    navigation.navigate('LoadDetail', { loadId: load.id });
-  };
 
   /** A drop that cannot be saved as it is opens the sheet, which names the reason and offers alternatives. */
   const dropLoad = (load: BoardLoad, { truck, error }: DropTarget): void => {
@@ -72,12 +72,14 @@ export function BoardDay({ layout }: { layout: BoardLayout }): ReactNode {
         <ActivityIndicator aria-busy size="large" color={colors.accent} style={StyleSheet.absoluteFill} />
       )}
       {isUnassignedOpen && (
-        <UnassignedSheet loads={layout.unassignedLoads} onClose={() => setIsUnassignedOpen(false)} />
+        <UnassignedSheet
+          loads={layout.unassignedLoads}
+          onClose={() => setIsUnassignedOpen(false)}
+          onOpenLoad={openLoadDetail}
+        />
       )}
       {selectedLoad && (
-        <AssignmentSheet load={selectedLoad} onClose={() => setSelectedLoad(null)}>
-          <Button variant="text" label={t('board.openLoad')} onPress={() => openLoadDetail(selectedLoad)} />
-        </AssignmentSheet>
+        <AssignmentSheet load={selectedLoad} onClose={() => setSelectedLoad(null)} onOpenLoad={openLoadDetail} />
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import type { BoardLoad } from '@pourpace/shared/schemas/dispatch';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -11,25 +10,26 @@ import { Sheet } from '../ui/Sheet';
 import { AssignmentSheet } from './AssignmentSheet';
 import { describeLoad, formatLoadTitle } from './load-texts';
 
+interface UnassignedSheetProps {
+  loads: BoardLoad[];
+  onClose(): void;
+  onOpenLoad(loadId: string): void;
+}
+
 /** Lists the unassigned `loads`, including those that are scrolled out of the timeline's view. */
-export function UnassignedSheet({ loads, onClose }: { loads: BoardLoad[]; onClose(): void }): ReactNode {
+export function UnassignedSheet({ loads, onClose, onOpenLoad }: UnassignedSheetProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const canAssign = usePermission('loads:write');
   const [selectedLoad, setSelectedLoad] = useState<BoardLoad | null>(null);
 
-  const openLoadDetail = (load: BoardLoad): void => {
-    onClose();
-    navigation.navigate('LoadDetail', { loadId: load.id });
-  };
   const renderLoad = (load: BoardLoad): ReactNode => (
     <ListRow
       icon="time"
       iconColor={colors.warning}
       title={formatLoadTitle(load, formatter)}
       subtitle={describeLoad(load, formatter)}
-      onPress={() => (canAssign ? setSelectedLoad(load) : openLoadDetail(load))}
+      onPress={() => (canAssign ? setSelectedLoad(load) : onOpenLoad(load.id))}
     />
   );
   return (
@@ -39,7 +39,9 @@ export function UnassignedSheet({ loads, onClose }: { loads: BoardLoad[]; onClos
         renderItem={renderLoad}
         empty={{ icon: 'checkmark-done', color: colors.success, title: t('board.allAssigned') }}
       />
-      {selectedLoad && <AssignmentSheet load={selectedLoad} onClose={() => setSelectedLoad(null)} />}
+      {selectedLoad && (
+        <AssignmentSheet load={selectedLoad} onClose={() => setSelectedLoad(null)} onOpenLoad={onOpenLoad} />
+      )}
     </Sheet>
   );
 }

@@ -57,7 +57,7 @@ function ApplyFooter({ suggestions, onOutdated }: { suggestions: Suggestion[]; o
   );
 }
 
-export function SuggestionsScreen({ route }: RouteProps<'Suggestions'>): ReactNode {
+export function SuggestionsScreen({ route, navigation }: RouteProps<'Suggestions'>): ReactNode {
   const { t } = useTranslation();
   const { from, to, plantId } = route.params;
   const { data, error, refetch } = useSuggestions({ from, to, plant_id: plantId });
@@ -94,7 +94,13 @@ export function SuggestionsScreen({ route }: RouteProps<'Suggestions'>): ReactNo
         renderItem={renderEntry}
         empty={{ icon: 'checkmark-done', color: colors.success, title: t('board.allAssigned') }}
       />
-      {selectedLoad && <AssignmentSheet load={selectedLoad} onClose={() => setSelectedLoad(null)} />}
+      {selectedLoad && (
+        <AssignmentSheet
+          load={selectedLoad}
+          onClose={() => setSelectedLoad(null)}
+          onOpenLoad={(loadId) => navigation.navigate('LoadDetail', { loadId })}
+        />
+      )}
     </Screen>
   );
 }

@@ -33,6 +33,7 @@ export function OrderLoads({ loads }: { loads: Load[] }): ReactNode {
   const [loadToAssign, setLoadToAssign] = useState<Load | null>(null);
   const visibleLoads = isExpanded ? loads : loads.slice(0, COLLAPSED_LOAD_COUNT);
 
+  const openLoadDetail = (loadId: string): void => navigation.navigate('LoadDetail', { loadId });
   const renderLoad = (load: Load): ReactNode => {
     const { icon, color } = getLoadAppearance(load);
     const isAssignable = canAssign && load.state === 'planned';
@@ -47,7 +48,7 @@ export function OrderLoads({ loads }: { loads: Load[] }): ReactNode {
         trailing={
           isAssignable ? <Badge label={t('orders.detail.assign')} color={colors.warning} /> : <LoadBadge load={load} />
         }
-        onPress={() => (isAssignable ? setLoadToAssign(load) : navigation.navigate('LoadDetail', { loadId: load.id }))}
+        onPress={() => (isAssignable ? setLoadToAssign(load) : openLoadDetail(load.id))}
       />
     );
   };
@@ -62,7 +63,9 @@ export function OrderLoads({ loads }: { loads: Load[] }): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {loadToAssign && <AssignmentSheet load={loadToAssign} onClose={() => setLoadToAssign(null)} />}
+      {loadToAssign && (
+        <AssignmentSheet load={loadToAssign} onClose={() => setLoadToAssign(null)} onOpenLoad={openLoadDetail} />
+      )}
     </>
   );
 }
