@@ -163,6 +163,17 @@ describe('suggestions', () => {
     expect(await findBlock(/11:00.*To assign/)).toBeOnTheScreen();
   });
 
+  it('leads back to the board when every load is left out', async () => {
+    const pour = await createPour(api, { volume: '8' });
+    await pour.admin.patch(`/trucks/${pour.truck.id}`, { default_driver_id: null });
+    await openTomorrowsBoard(pour.dispatcher);
+    await pressButton('Suggest trucks for 1 load');
+
+    await pressButton('Back to the board');
+
+    expect(await findBlock(/09:00.*To assign/)).toBeOnTheScreen();
+  });
+
   it('replaces an outdated list and says why its load is now left out', async () => {
     const pour = await createPour(api, { volume: '8' });
     await openTomorrowsBoard(pour.dispatcher);

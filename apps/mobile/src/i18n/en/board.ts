@@ -43,7 +43,7 @@ export const board = {
     summary_other: 'Trucks for {{suggestedCount}} of {{count}} loads',
     suggested: 'Suggested',
     skipped: 'Left out',
-    apply_zero: 'Nothing to assign',
+    backToBoard: 'Back to the board',
     apply_one: 'Assign 1 load',
     apply_other: 'Assign {{count}} loads',
     applied_one: '1 load assigned',

@@ -64,7 +64,7 @@ export const masterData = {
     plant: 'Home plant',
     noPlant: 'Any plant',
     driver: 'Default driver',
-    driverHint: 'Suggested when a load is assigned to this truck.',
+    driverHint: 'Without one, the board cannot suggest this truck.',
     noDriver: 'No default driver',
   },
   customers: {

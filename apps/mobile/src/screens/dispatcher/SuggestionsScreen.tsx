@@ -46,13 +46,16 @@ function ApplyFooter({ suggestions, onOutdated }: { suggestions: Suggestion[]; o
           title={isOutdatedListError(error) ? t('board.suggestions.outdated') : describeError(error)}
         />
       )}
-      <Button
-        icon="checkmark"
-        label={t('board.suggestions.apply', { count: suggestions.length })}
-        disabled={suggestions.length === 0}
-        loading={isPending}
-        onPress={applySuggestions}
-      />
+      {suggestions.length > 0 ? (
+        <Button
+          icon="checkmark"
+          label={t('board.suggestions.apply', { count: suggestions.length })}
+          loading={isPending}
+          onPress={applySuggestions}
+        />
+      ) : (
+        <Button variant="secondary" label={t('board.suggestions.backToBoard')} onPress={navigation.goBack} />
+      )}
     </>
   );
 }
