@@ -74,6 +74,7 @@ test('deleting a truck that has loads', async ({ openApp, server }) => {
   await tapButton(page, 'Delete');
   await expect(page.getByText('MX-204 cannot be deleted')).toBeVisible();
   await saveScreenshot(page, 'truck-in-use');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Deactivate');
   await expect(page.getByText('Deactivate MX-204?')).toBeVisible();
   await saveScreenshot(page, 'truck-deactivation');

@@ -14,12 +14,13 @@ interface RecordActionsProps {
   path: RecordPath;
   record: MasterRecord;
   name: string;
-  confirmDeactivation?(): Promise<boolean>;
+  /** Replaces the standard text about the effect of a deactivation. */
+  describeDeactivation?(): Promise<string>;
   onDeleted(): void;
 }
 
 /** Deactivate or Reactivate, and Delete. Deleting a referenced record offers to deactivate it instead. */
-export function RecordActions({ path, record, name, confirmDeactivation, onDeleted }: RecordActionsProps): ReactNode {
+export function RecordActions({ path, record, name, describeDeactivation, onDeleted }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
   const update = useUpdateRecord(path);
   const deletion = useDeleteRecord(path);
@@ -29,9 +30,13 @@ export function RecordActions({ path, record, name, confirmDeactivation, onDelet
     showSuccess(t(active ? 'masterData.wasReactivated' : 'masterData.wasDeactivated', { name }));
   }
 
+  async function getEffectText(): Promise<string> {
+    return describeDeactivation?.() ?? t('masterData.deactivation.message');
+  }
+
   async function toggleActive(): Promise<void> {
     if (!record.active) return setActive(true);
-    if (await (confirmDeactivation?.() ?? confirmRecordDeactivation(name))) await setActive(false);
+    if (await confirmRecordDeactivation(name, await getEffectText())) await setActive(false);
   }
 
   async function deleteOrDeactivate(): Promise<void> {
@@ -42,8 +47,7 @@ export function RecordActions({ path, record, name, confirmDeactivation, onDelet
       onDeleted();
     } catch (error) {
       if (!hasErrorCode(error, 'record_in_use') || !record.active) throw error;
-      if (!(await offerDeactivation(name, error))) return;
-      if (!confirmDeactivation || (await confirmDeactivation())) await setActive(false);
+      if (await offerDeactivation(name, error, await getEffectText())) await setActive(false);
     }
   }
 

@@ -21,8 +21,7 @@ interface RecordFormScreenProps<Input extends FieldValues, Output extends FieldV
   title: string;
   subtitle?: string;
   readOnly: boolean;
-  /** Replaces the standard confirmation. */
-  confirmDeactivation?(): Promise<boolean>;
+  describeDeactivation?(): Promise<string>;
   /** Called instead of going back after a new record is saved. */
   onCreated?(record: MasterRecord): void;
   /** Called instead of going back after the record is deleted. */
@@ -38,7 +37,7 @@ export function RecordFormScreen<Input extends FieldValues, Output extends Field
   title,
   subtitle,
   readOnly,
-  confirmDeactivation,
+  describeDeactivation,
   onCreated,
   onDeleted,
   children,
@@ -74,7 +73,7 @@ export function RecordFormScreen<Input extends FieldValues, Output extends Field
             path={path}
             record={record}
             name={title}
-            confirmDeactivation={confirmDeactivation}
+            describeDeactivation={describeDeactivation}
             onDeleted={closeForm}
           />
         )}

@@ -11,21 +11,21 @@ export function confirmRecordDeletion(name: string): Promise<boolean> {
   });
 }
 
-export function confirmRecordDeactivation(name: string): Promise<boolean> {
+export function confirmRecordDeactivation(name: string, effectText: string): Promise<boolean> {
   return requestConfirmation({
     title: t('masterData.deactivation.title', { name }),
-    message: t('masterData.deactivation.message'),
+    message: effectText,
     confirmLabel: t('masterData.deactivate'),
     destructive: true,
   });
 }
 
 /** After a `record_in_use` error: says what uses the record, and resolves to whether to deactivate it instead. */
-export function offerDeactivation(name: string, { details }: ApiError): Promise<boolean> {
+export function offerDeactivation(name: string, { details }: ApiError, effectText: string): Promise<boolean> {
   const usage = t(`masterData.inUse.by.${details.referenced_by}`, { defaultValue: t('masterData.inUse.by.other') });
   return requestConfirmation({
     title: t('masterData.inUse.title', { name }),
-    message: t('masterData.inUse.message', { usage }),
+    message: t('masterData.inUse.message', { usage, effectText }),
     confirmLabel: t('masterData.deactivate'),
   });
 }

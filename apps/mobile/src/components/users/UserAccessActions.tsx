@@ -2,9 +2,8 @@ import type { User } from '@pourpace/shared/schemas/users';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeactivationCheck } from '../../hooks/use-deactivation-check';
+import { useDeactivationMessage } from '../../hooks/use-deactivation-message';
 import { useIssueAccountCode } from '../../hooks/use-users';
-import { requestConfirmation } from '../../store/dialog.store';
 import { RecordActions } from '../records/RecordActions';
 import { Button } from '../ui/Button';
 import { showError } from '../ui/Toast';
@@ -33,28 +32,21 @@ interface UserAccessActionsProps {
 
 export function UserAccessActions({ user, onDeleted }: UserAccessActionsProps): ReactNode {
   const { t } = useTranslation();
-  const { confirmDeactivation } = useDeactivationCheck();
+  const fetchDeactivationMessage = useDeactivationMessage();
   const { id, name, role } = user;
 
-  const confirmUserDeactivation = (): Promise<boolean> => {
-    if (role === 'driver') return confirmDeactivation({ name, driver_id: id });
-    return requestConfirmation({
-      title: t('masterData.deactivation.title', { name }),
-      message: t('users.deactivationMessage'),
-      confirmLabel: t('masterData.deactivate'),
-      destructive: true,
-    });
-  };
+  const describeDeactivation = async (): Promise<string> =>
+    role === 'driver' ? fetchDeactivationMessage(name, { driver_id: id }) : t('users.deactivationMessage');
   return (
     <>
+      {user.active && <IssueCodeButton user={user} />}
       <RecordActions
         path="/users"
         record={user}
         name={name}
-        confirmDeactivation={confirmUserDeactivation}
+        describeDeactivation={describeDeactivation}
         onDeleted={onDeleted}
       />
-      {user.active && <IssueCodeButton user={user} />}
     </>
   );
 }

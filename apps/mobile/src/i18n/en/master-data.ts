@@ -26,7 +26,7 @@ export const masterData = {
   },
   inUse: {
     title: '{{name}} cannot be deleted',
-    message: '{{usage}} Deactivate it instead, so that it cannot be chosen for new work.',
+    message: '{{usage}} Deactivate instead?\n\n{{effectText}}',
     /** By the table that references the record. */
     by: {
       orders: 'Orders refer to this record.',

@@ -8,7 +8,7 @@ import { useAppForm } from '../../components/form/use-app-form';
 import { RecordFormScreen } from '../../components/records/RecordFormScreen';
 import { RecordLoader } from '../../components/records/RecordLoader';
 import type { Option } from '../../components/ui/OptionSheet';
-import { useDeactivationCheck } from '../../hooks/use-deactivation-check';
+import { useDeactivationMessage } from '../../hooks/use-deactivation-message';
 import { useFormatter } from '../../hooks/use-formatter';
 import { usePlants } from '../../hooks/use-plants';
 import type { MasterRecord } from '../../hooks/use-records';
@@ -27,7 +27,7 @@ function listOptions(records: (MasterRecord & { name: string })[], currentId: st
 function TruckForm({ truck }: { truck: Truck | undefined }): ReactNode {
   const { t } = useTranslation();
   const { volumeUnit } = useFormatter();
-  const { confirmDeactivation } = useDeactivationCheck();
+  const fetchDeactivationMessage = useDeactivationMessage();
   const readOnly = !usePermission('settings:write');
   const plants = usePlants().data ?? [];
   const drivers = useUsers().data?.filter((user) => user.role === 'driver') ?? [];
@@ -41,7 +41,7 @@ function TruckForm({ truck }: { truck: Truck | undefined }): ReactNode {
       title={truck?.plate ?? t('masterData.trucks.new')}
       subtitle={truck && t('masterData.trucks.one')}
       readOnly={readOnly}
-      confirmDeactivation={truck && (() => confirmDeactivation({ name: truck.plate, truck_id: truck.id }))}
+      describeDeactivation={truck && (() => fetchDeactivationMessage(truck.plate, { truck_id: truck.id }))}
     >
       <TextField
         {...fieldProps}

@@ -3,21 +3,13 @@ import type { UnfinishedLoadQuery } from '@pourpace/shared/schemas/trucks';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../i18n/formatter';
 import { fetchUnfinishedLoads } from '../services/trucks.service';
-import { requestConfirmation } from '../store/dialog.store';
 import { useFormatter } from './use-formatter';
 import { useApi } from './use-session';
 
 const MAX_LISTED_LOAD_COUNT = 8;
 
-interface DeactivationCheck {
-  /**
-   * Shows the unfinished loads of a truck or driver, and resolves to whether the user confirmed the deactivation.
-   * Rejects if the loads cannot be fetched.
-   */
-  confirmDeactivation(subject: UnfinishedLoadQuery & { name: string }): Promise<boolean>;
-}
-
-export function useDeactivationCheck(): DeactivationCheck {
+/** Returns a function that fetches the unfinished loads of a truck or driver, and resolves to a text that lists them. */
+export function useDeactivationMessage(): (name: string, query: UnfinishedLoadQuery) => Promise<string> {
   const { t } = useTranslation();
   const api = useApi();
   const { formatDateTime } = useFormatter();
@@ -35,14 +27,5 @@ export function useDeactivationCheck(): DeactivationCheck {
     return [t('masterData.deactivation.loads', { name, count: loads.length }), ...paragraphs].join('\n\n');
   }
 
-  return {
-    async confirmDeactivation({ name, ...query }) {
-      return requestConfirmation({
-        title: t('masterData.deactivation.title', { name }),
-        message: describeLoads(name, await fetchUnfinishedLoads(api, query)),
-        confirmLabel: t('masterData.deactivate'),
-        destructive: true,
-      });
-    },
-  };
+  return async (name, query) => describeLoads(name, await fetchUnfinishedLoads(api, query));
 }
