@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { QueryList, type ListQueryState } from '../ui/QueryList';
@@ -13,8 +13,10 @@ export interface SearchedQuery<Item> {
 
 interface SearchableListProps<Item> extends SearchedQuery<Item> {
   searchLabel: string;
-  /** The search bar appears once the list has had this many items. */
-  minSearchableCount?: number;
+  hidesSearchBar?: boolean;
+  /** Shown between the search bar and the list. */
+  filters?: ReactNode;
+  getSectionTitle?(item: Item): string;
   renderItem(item: Item): ReactNode;
   /** Shown when the list is empty without a search. */
   empty: EmptyStateProps;
@@ -26,18 +28,17 @@ export function SearchableList<Item extends { id: string }>({
   search,
   onSearch,
   searchLabel,
-  minSearchableCount = 1,
+  hidesSearchBar,
+  filters,
   empty,
   header,
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const [isSearchable, setIsSearchable] = useState(false);
-  if (!isSearchable && (listProps.query.data?.length ?? 0) >= minSearchableCount) setIsSearchable(true);
-
   return (
     <>
-      {isSearchable && <SearchBar placeholder={searchLabel} onSearch={onSearch} />}
+      {!hidesSearchBar && <SearchBar placeholder={searchLabel} onSearch={onSearch} />}
+      {filters}
       <QueryList
         {...listProps}
         header={search ? null : header}

@@ -24,13 +24,14 @@ function CustomerSites({ customer }: { customer: Customer }): ReactNode {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const sitesQuery = useSites(customer.id, search);
+  const siteCount = useSites(customer.id).data?.length ?? 0;
   return (
     <SearchableList
       query={sitesQuery}
       search={search}
       onSearch={setSearch}
       searchLabel={t('masterData.sites.search')}
-      minSearchableCount={MIN_SEARCHABLE_SITE_COUNT}
+      hidesSearchBar={siteCount < MIN_SEARCHABLE_SITE_COUNT}
       header={
         <>
           <CustomerCard customer={customer} />

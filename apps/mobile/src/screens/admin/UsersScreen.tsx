@@ -1,6 +1,7 @@
 import { roleSchema, type Role, type User } from '@pourpace/shared/schemas/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchableList } from '../../components/records/SearchableList';
 import { useLocalSearch } from '../../components/records/use-local-search';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
@@ -8,9 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
-import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
-import { SearchBar } from '../../components/ui/SearchBar';
 import { useUsers } from '../../hooks/use-users';
 import type { RouteProps } from '../../navigation/routes';
 import { colors, roleColors } from '../../theme/theme';
@@ -85,19 +84,17 @@ export function UsersScreen({ navigation }: RouteProps<'Users'>): ReactNode {
         />
       }
     >
-      <SearchBar placeholder={t('users.search')} onSearch={onSearch} />
-      <RoleFilter selectedRole={role} onSelect={setRole} />
-      <QueryList
+      <SearchableList
+        search={search}
+        onSearch={onSearch}
+        searchLabel={t('users.search')}
+        filters={<RoleFilter selectedRole={role} onSelect={setRole} />}
         query={{ ...query, data: query.data && selectUsersByRole(query.data, role) }}
         getSectionTitle={(user) => t(`users.roleGroups.${user.role}`)}
         renderItem={(user) => (
           <UserRow user={user} onPress={() => navigation.navigate('UserEditor', { userId: user.id })} />
         )}
-        empty={
-          search
-            ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') }
-            : { icon: 'people-outline', title: t('users.emptyTitle'), message: t('users.emptyMessage') }
-        }
+        empty={{ icon: 'people-outline', title: t('users.emptyTitle'), message: t('users.emptyMessage') }}
       />
     </Screen>
   );

@@ -18,6 +18,22 @@ const FILTERS = [
 ] as const;
 type Filter = (typeof FILTERS)[number];
 
+function StateFilter({ filter, onSelect }: { filter: Filter; onSelect(filter: Filter): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipBar>
+      {FILTERS.map((option) => (
+        <Chip
+          key={option.name}
+          label={t(`certificates.filters.${option.name}`)}
+          selected={option === filter}
+          onPress={() => onSelect(option)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
 export function CertificatesScreen(): ReactNode {
   const { t } = useTranslation();
   const isStaff = usePermission('quality:read');
@@ -41,23 +57,12 @@ export function CertificatesScreen(): ReactNode {
         };
   return (
     <Screen title={t('menu.Certificates')} subtitle={t('certificates.subtitle')}>
-      {isStaff && (
-        <ChipBar>
-          {FILTERS.map((option) => (
-            <Chip
-              key={option.name}
-              label={t(`certificates.filters.${option.name}`)}
-              selected={option === filter}
-              onPress={() => setFilter(option)}
-            />
-          ))}
-        </ChipBar>
-      )}
       <SearchableList
         query={certificatesQuery}
         search={search}
         onSearch={setSearch}
         searchLabel={t('certificates.search')}
+        filters={isStaff && <StateFilter filter={filter} onSelect={setFilter} />}
         renderItem={(certificate) => <CertificateRow showsOrder certificate={certificate} />}
         empty={emptyState}
       />

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SampleRow } from '../../components/quality/SampleRow';
 import { useAddSampleAction } from '../../components/quality/use-add-sample-action';
+import { SearchableList } from '../../components/records/SearchableList';
 import { Button } from '../../components/ui/Button';
-import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
-import { matchesSearch, SearchBar } from '../../components/ui/SearchBar';
+import { matchesSearch } from '../../components/ui/SearchBar';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useQueuedSamples } from '../../hooks/use-sample-entry';
 import { useSamples } from '../../hooks/use-samples';
@@ -27,20 +27,18 @@ export function SamplesScreen(): ReactNode {
       subtitle={t('quality.samples.subtitle')}
       footer={addAction && <Button {...addAction} />}
     >
-      <SearchBar placeholder={t('quality.samples.search')} onSearch={setSearch} />
-      <QueryList
+      <SearchableList
+        search={search}
+        onSearch={setSearch}
+        searchLabel={t('quality.samples.search')}
         query={{ ...samplesQuery, data: samples }}
         getSectionTitle={(sample) => formatDay(sample.taken_at)}
         renderItem={(sample) => <SampleRow sample={sample} />}
-        empty={
-          search
-            ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') }
-            : {
-                icon: 'flask-outline',
-                title: t('quality.samples.emptyTitle'),
-                message: t('quality.samples.emptyMessage'),
-              }
-        }
+        empty={{
+          icon: 'flask-outline',
+          title: t('quality.samples.emptyTitle'),
+          message: t('quality.samples.emptyMessage'),
+        }}
       />
     </Screen>
   );
