@@ -4,6 +4,7 @@ import { createAssignedLoad } from '../../api/test/support/order-builders.ts';
 import { enterText, openMenuItem, pressButton } from './support/actions';
 import { api } from './support/api';
 import { launchApp } from './support/phone';
+import { saveRecord } from './support/records';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'US' }],
@@ -47,6 +48,17 @@ it('goes back from Plants to the checklist', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Setup' })).toBeOnTheScreen();
   expect(await screen.findByText('0 of 6')).toBeOnTheScreen();
+});
+
+it("returns to the checklist after a step's record is saved", async () => {
+  await launchApp(await createFirstAdmin(api));
+  await submitCompany();
+  await pressButton('Back');
+
+  await pressButton('Add a truck');
+  await saveRecord({ Plate: 'MX-204', 'Drum capacity': '10' });
+
+  expect(await screen.findByLabelText('Add a truck: done')).toBeOnTheScreen();
 });
 
 it('hides the checklist once the first order exists', async () => {

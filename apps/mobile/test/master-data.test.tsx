@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getBody } from '../../api/test/support/api-client.ts';
 import { createCompanyFixture, createUser } from '../../api/test/support/company-fixture.ts';
 import { createAssignedLoad, createDraftOrder } from '../../api/test/support/order-builders.ts';
-import { MENUS_BY_ROLE } from '../src/navigation/menus';
 import { enterText, openMenuItem, pressButton, selectOption } from './support/actions';
 import { api } from './support/api';
 import { launchApp } from './support/phone';
@@ -140,7 +139,6 @@ it('keeps typed input when the record is refetched', async () => {
 
 it('shows a record read-only to a role without the write permission', async () => {
   const { admin } = await createCompanyFixture(api);
-  jest.replaceProperty(MENUS_BY_ROLE.manager, 'otherScreens', ['Customers']);
   await launchApp(await createUser(admin, 'manager'));
   await openMenuItem('Customers');
   await pressButton(/Harbor Builders/);

@@ -6,6 +6,7 @@ import { createPour, fetchOrder, patchOrder, startLoad } from '../../api/test/su
 import { enterText, pressButton, selectOption } from './support/actions';
 import { api } from './support/api';
 import { enterNewOrder, openOrder, openOrders } from './support/orders';
+import { saveRecord } from './support/records';
 
 async function fetchOrders({ dispatcher }) {
   return (await getBody(dispatcher.get('/orders'))).items;
@@ -78,6 +79,21 @@ describe('a new order', () => {
     await pressButton('New order');
 
     await waitFor(() => expect(screen.getByLabelText('Load size')).toHaveDisplayValue('10'));
+  });
+
+  it('selects no site before its customer is chosen', async () => {
+    const { dispatcher, customer } = await createCompanyFixture(api);
+    await dispatcher.patch(`/customers/${customer.id}`, { active: false });
+    await openOrders(dispatcher);
+    await pressButton('New order');
+    await pressButton('Add a customer');
+    await saveRecord({ 'Customer name': 'Elm Homes' });
+
+    await pressButton('Add site');
+    await saveRecord({ 'Site name': 'Elm School', Coordinates: '53.4706, -2.2962' });
+    await pressButton('Back');
+
+    expect(await screen.findByText('Choose a customer first')).toBeOnTheScreen();
   });
 
   it('names the record that the company lacks', async () => {

@@ -45,7 +45,9 @@ export function RecordPickerField<Values extends FieldValues, Output>({
     field.onChange(record.id);
     onChange?.(record.id);
   };
-  useRecordCreated(path, selectRecord);
+  useRecordCreated<NamedRecord>(path, (record) => {
+    if (!readOnly) selectRecord(record);
+  });
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>

@@ -14,16 +14,16 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Touchable } from '../ui/Touchable';
 
 interface SetupStep {
-  route: 'Plants' | 'Trucks' | 'InviteUser' | 'MixDesigns' | 'Customers' | 'OrderEditor';
+  route: 'PlantEditor' | 'TruckEditor' | 'InviteUser' | 'MixDesignEditor' | 'Customers' | 'OrderEditor';
   isDone: boolean;
 }
 
 function listSetupSteps(summary: SetupSummary): SetupStep[] {
   return [
-    { route: 'Plants', isDone: summary.plant_count > 0 },
+    { route: 'PlantEditor', isDone: summary.plant_count > 0 },
     { route: 'InviteUser', isDone: summary.driver_count > 0 },
-    { route: 'Trucks', isDone: summary.truck_count > 0 },
-    { route: 'MixDesigns', isDone: summary.mix_count > 0 },
+    { route: 'TruckEditor', isDone: summary.truck_count > 0 },
+    { route: 'MixDesignEditor', isDone: summary.mix_count > 0 },
     { route: 'Customers', isDone: summary.site_count > 0 },
     { route: 'OrderEditor', isDone: summary.has_orders },
   ];

@@ -21,10 +21,10 @@ export const company = {
     progress: '{{doneCount}} of {{stepCount}}',
     stepDone: '{{label}}: done',
     steps: {
-      Plants: 'Add a plant',
+      PlantEditor: 'Add a plant',
       InviteUser: 'Invite a driver',
-      Trucks: 'Add a truck',
-      MixDesigns: 'Add a mix design',
+      TruckEditor: 'Add a truck',
+      MixDesignEditor: 'Add a mix design',
       Customers: 'Add a customer and a site',
       OrderEditor: 'Create your first order',
     },

@@ -29,7 +29,8 @@ function CustomerForm({ customer, route, navigation }: CustomerFormProps): React
       subtitle={customer && t('masterData.customers.one')}
       readOnly={readOnly}
       onCreated={route.params?.closeAfterSave ? undefined : openCustomer}
-      onDeleted={() => navigation.popTo('Customers')}
+      // Also closes the deleted customer's details.
+      onDeleted={() => navigation.pop(2)}
     >
       <TextField {...fieldProps} name="name" label={t('masterData.customers.name')} autoCapitalize="words" />
       <TextField
