@@ -11,7 +11,7 @@ import { test } from '../support/fixtures.ts';
 const LISTS = [
   { name: 'plants', row: /^Plants/, seedRecord: /^North Plant/ },
   { name: 'trucks', row: /^Trucks/, seedRecord: /^MX-204/ },
-  { name: 'mixes', row: /^Mix designs/, seedRecord: /^C30/ },
+  { name: 'mixes', row: /^Mixes/, seedRecord: /^C30/ },
   { name: 'test-standards', row: /^Test standards/, seedRecord: /^EN 12390/ },
   { name: 'customers', row: /^Customers/, seedRecord: /^Harbor Builders/ },
 ];

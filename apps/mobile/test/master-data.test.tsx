@@ -68,7 +68,7 @@ it('deletes a record without asking about unsaved input', async () => {
 it('offers to deactivate a record that cannot be deleted', async () => {
   const fixture = await createCompanyFixture(api);
   await createDraftOrder(fixture);
-  await openRecord(fixture.admin, 'Mix designs', 'C30/37');
+  await openRecord(fixture.admin, 'Mixes', 'C30/37');
 
   await pressButton('Delete');
   await pressButton('Delete');

@@ -9,7 +9,7 @@ it('acceptance check 2: a confirmed order of 19 m³ is three loads of 8, 8 and 3
   await enterText('Pour rate', '16');
   await pressButton('Confirm');
 
-  await pressButton('On the board');
+  await pressButton('Board');
 
   const blocks = await screen.findAllByLabelText(/^Harbor Tower, .*, To assign$/);
   expect(blocks.map((block) => block.props.accessibilityLabel).sort()).toEqual([

@@ -17,9 +17,9 @@ it('acceptance check 1: the records of a new company are in their lists after a 
   await pressButton('Add truck');
   await saveRecord({ Plate: 'MX-204', 'Drum capacity': '8' });
   await pressButton('Back');
-  await pressButton(/^Mix designs/);
+  await pressButton(/^Mixes/);
   await pressButton('Add mix');
-  await saveRecord({ 'Mix code': 'C30/37', 'Target strength': '30', Slump: '120', 'Largest aggregate': '20' });
+  await saveRecord({ 'Mix code': 'C30/37', 'Target strength': '30', Slump: '120', 'Maximum aggregate': '20' });
   await pressButton('Back');
   await pressButton(/^Customers/);
   await pressButton('Add customer');
@@ -35,7 +35,7 @@ it('acceptance check 1: the records of a new company are in their lists after a 
   await pressButton(/^Trucks/);
   expect(await screen.findByRole('button', { name: /MX-204/ })).toHaveTextContent(/8\.00/);
   await pressButton('Back');
-  await pressButton(/^Mix designs/);
+  await pressButton(/^Mixes/);
   expect(await screen.findByText('C30/37')).toBeOnTheScreen();
   await pressButton('Back');
   await pressButton(/^Customers/);

@@ -22,7 +22,7 @@ export function CertificateRow({ certificate, showsOrder }: CertificateRowProps)
   const { formatDay } = useFormatter();
   const { id, number, issued_at, created_at, site_name, mix_code, order_number } = certificate;
   const { label, color, icon } = getCertificateAppearance(certificate);
-  const numberText = number ?? t('certificates.notIssued');
+  const numberText = number ? t('certificates.number', { number }) : t('certificates.notIssued');
   const dateText = formatDay(issued_at ?? created_at);
   return (
     <ListRow
@@ -35,7 +35,7 @@ export function CertificateRow({ certificate, showsOrder }: CertificateRowProps)
     >
       {showsOrder && (
         <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
-          {joinDetails(dateText, t('certificates.order', { number: order_number }), mix_code)}
+          {joinDetails(dateText, t('orders.numberedTitle', { number: order_number }), mix_code)}
         </AppText>
       )}
     </ListRow>

@@ -18,7 +18,7 @@ export const certificates = {
 
   title: 'Certificate',
   name: 'Certificate {{number}}',
-  order: 'Order {{number}}',
+  number: 'No. {{number}}',
   average: 'Average',
   minimum: 'Minimum',
   resultCount: 'Results',

@@ -2,8 +2,6 @@ import { driver } from './driver';
 
 export const loads = {
   title: 'Load',
-  numberedTitle: 'Load {{seq}}',
-  orderNumber: 'Order {{number}}',
   noTicketNumber: 'No ticket yet',
   volume: 'Volume',
   truck: 'Truck',

@@ -1,18 +1,16 @@
 import { mixDesignInputSchema, type MixDesign } from '@pourpace/shared/schemas/mix-designs';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/use-app-form';
+import { MixStrengthRow } from '../../components/quality/MixStrengthRow';
 import { RecordFormScreen } from '../../components/records/RecordFormScreen';
 import { RecordLoader } from '../../components/records/RecordLoader';
 import { Row } from '../../components/ui/Layout';
-import { ListRow } from '../../components/ui/ListRow';
 import { useMixDesign } from '../../hooks/use-mix-designs';
 import { usePermission } from '../../hooks/use-session';
 import type { RouteProps } from '../../navigation/routes';
-import { colors } from '../../theme/theme';
 
 const DEFAULT_DISCHARGE_LIMIT_MINUTES = 90;
 
@@ -20,7 +18,6 @@ const mixFormSchema = mixDesignInputSchema.omit({ active: true });
 
 function MixDesignForm({ mix }: { mix: MixDesign | undefined }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const readOnly = !usePermission('mixes:write');
   const form = useAppForm(mixFormSchema, mix ?? { code: '', discharge_limit_minutes: DEFAULT_DISCHARGE_LIMIT_MINUTES });
   const fieldProps = { control: form.control, readOnly };
@@ -34,15 +31,7 @@ function MixDesignForm({ mix }: { mix: MixDesign | undefined }): ReactNode {
       subtitle={mix && t('masterData.mixes.one')}
       readOnly={readOnly}
     >
-      {mix && (
-        <ListRow
-          icon="analytics"
-          iconColor={colors.teal}
-          title={t('masterData.mixes.strengthResults')}
-          subtitle={t('masterData.mixes.strengthResultsHint')}
-          onPress={() => navigation.navigate('MixStrength', { mixId: mix.id })}
-        />
-      )}
+      {mix && <MixStrengthRow mixId={mix.id} mixCode={mix.code} />}
       <TextField
         {...fieldProps}
         name="code"

@@ -16,7 +16,7 @@ import { colors, roleColors } from '../../theme/theme';
 
 function AccessIndicator({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  if (!user.active) return <Badge label={t('users.deactivated')} />;
+  if (!user.active) return <Badge label={t('masterData.deactivated')} />;
   if (!user.joined_at) return <Badge label={t('users.invited')} color={colors.warning} />;
   return <Icon name="chevron-forward" color={colors.mutedText} />;
 }

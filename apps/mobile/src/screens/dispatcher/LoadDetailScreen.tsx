@@ -48,8 +48,8 @@ export function LoadDetailScreen({ route }: RouteProps<'LoadDetail'>): ReactNode
   const load = tripQuery.data;
   return (
     <Screen
-      title={load ? t('loads.numberedTitle', { seq: load.seq }) : t('loads.title')}
-      subtitle={load && joinDetails(t('loads.orderNumber', { number: load.order_number }), load.order.customer_name)}
+      title={load ? t('orders.load', { seq: load.seq }) : t('loads.title')}
+      subtitle={load && joinDetails(t('orders.numberedTitle', { number: load.order_number }), load.order.customer_name)}
     >
       <QueryContent query={tripQuery}>
         {(trip) => <LoadDetails trip={trip} onRefresh={tripQuery.refetch} />}

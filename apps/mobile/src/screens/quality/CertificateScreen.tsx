@@ -76,7 +76,8 @@ export function CertificateScreen({ route }: RouteProps<'Certificate'>): ReactNo
     <Screen
       title={certificate?.number ? t('certificates.name', { number: certificate.number }) : t('certificates.title')}
       subtitle={
-        certificate && joinDetails(t('certificates.order', { number: certificate.order_number }), certificate.site_name)
+        certificate &&
+        joinDetails(t('orders.numberedTitle', { number: certificate.order_number }), certificate.site_name)
       }
       footer={certificate && <CertificateActions certificate={certificate} />}
     >

@@ -1,12 +1,11 @@
 import type { Sample } from '@pourpace/shared/schemas/samples';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCertificates } from '../../components/certificates/OrderCertificates';
+import { MixStrengthRow } from '../../components/quality/MixStrengthRow';
 import { MouldLabels } from '../../components/quality/MouldLabels';
 import { SampleCard } from '../../components/quality/SampleCard';
 import { SampleSpecimens } from '../../components/quality/SampleSpecimens';
-import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen } from '../../components/ui/Screen';
@@ -15,11 +14,9 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useQueuedSamples } from '../../hooks/use-sample-entry';
 import { useSample } from '../../hooks/use-samples';
 import type { RouteProps } from '../../navigation/routes';
-import { colors } from '../../theme/theme';
 
 function SampleDetails({ sample }: { sample: Sample }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       <SampleCard sample={sample} />
@@ -33,13 +30,7 @@ function SampleDetails({ sample }: { sample: Sample }): ReactNode {
       <SampleSpecimens sample={sample} />
       <OrderCertificates orderId={sample.order_id} />
       <SectionTitle title={t('quality.samples.mix')} />
-      <ListRow
-        icon="analytics"
-        iconColor={colors.violet}
-        title={t('quality.mixStrength.title')}
-        subtitle={t('quality.mixStrength.openHint', { mix: sample.mix_code })}
-        onPress={() => navigation.navigate('MixStrength', { mixId: sample.mix_id })}
-      />
+      <MixStrengthRow mixId={sample.mix_id} mixCode={sample.mix_code} />
     </>
   );
 }

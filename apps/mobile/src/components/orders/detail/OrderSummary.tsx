@@ -28,8 +28,8 @@ function OrderShortcuts({ load }: { load: Load }): ReactNode {
         <Button
           fill
           variant="secondary"
-          icon="chatbubbles"
-          label={t('orders.detail.messages')}
+          icon="chatbubble"
+          label={t('loads.openThread')}
           onPress={() => navigation.navigate('Thread', { orderId: load.order_id })}
         />
       )}
@@ -37,7 +37,7 @@ function OrderShortcuts({ load }: { load: Load }): ReactNode {
         fill
         variant="secondary"
         icon="calendar"
-        label={t('orders.detail.board')}
+        label={t('menu.Board')}
         onPress={() => navigation.navigate('Board', { date, plantId: load.plant_id })}
       />
     </Row>
