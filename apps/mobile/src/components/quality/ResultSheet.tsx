@@ -99,8 +99,8 @@ export function ResultSheet({ specimen, untestedSpecimens, onSelect }: ResultShe
         </>
       }
     >
-      {savedMessage !== null && <Notice tone="success" title={savedMessage} />}
       <ResultFields key={specimen.id} control={control} specimen={specimen} />
+      {savedMessage !== null && <Notice tone="success" title={savedMessage} />}
       {!isCorrection && <VoidSpecimenButton specimen={specimen} onVoided={() => onSelect(null)} />}
     </Sheet>
   );

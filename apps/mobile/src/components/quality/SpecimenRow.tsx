@@ -31,24 +31,25 @@ interface SpecimenRowProps {
   children?: ReactNode;
 }
 
-/** Unlike in a `ListRow`, the badge is on the second line, so that the label fits on one line of a small phone. */
+/** More compact than a `ListRow`, so that the label and the badge fit side by side on a small phone. */
 export function SpecimenRow({ specimen, subtitle, onPress, children }: SpecimenRowProps): ReactNode {
   const card = (
     <Card style={styles.card}>
-      <Row gap="md">
+      <Row>
         <IconTile
+          size={36}
           icon={specimen.specimen_shape === 'cube' ? 'cube' : 'flask'}
           color={specimen.void_reason === null ? colors.teal : colors.mutedText}
         />
         <Column fill>
-          <AppText variant="subtitle">{specimen.label}</AppText>
-          <Row justify="space-between">
-            <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
-              {subtitle}
-            </AppText>
-            <SpecimenBadge specimen={specimen} />
-          </Row>
+          <AppText variant="bodyStrong" style={styles.label}>
+            {specimen.label}
+          </AppText>
+          <AppText variant="caption" color={colors.secondaryText} numberOfLines={2}>
+            {subtitle}
+          </AppText>
         </Column>
+        <SpecimenBadge specimen={specimen} />
       </Row>
       {children}
     </Card>
@@ -57,5 +58,6 @@ export function SpecimenRow({ specimen, subtitle, onPress, children }: SpecimenR
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  card: { padding: spacing.md },
+  label: { letterSpacing: -0.3 },
 });
