@@ -1,5 +1,11 @@
 import type { StatusEventInput, Trip, TripUpdate } from '@pourpace/shared/schemas/trips';
-import { useMutation, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { QueryState } from '../components/ui/QueryContent';
 import { projectTrip, type DriverTrip } from '../offline/trip-projection';
 import {
@@ -41,25 +47,35 @@ export function useDriverTrip(loadId: string): QueryState<DriverTrip> {
   return cachedTrip ? { ...tripsQuery, data: cachedTrip } : { data: data && projectTrip(data, []), error, refetch };
 }
 
-interface LoadMutations {
-  recordStep(input: StatusEventInput): Promise<TripUpdate>;
-  overrideEvent(eventId: string, reason: string): Promise<TripUpdate>;
-  revertEvent(eventId: string, reason: string): Promise<TripUpdate>;
-  rejectLoad(reason: string): Promise<TripUpdate>;
-  cancelLoad(reason: string): Promise<TripUpdate>;
-  addNote(text: string): Promise<TripUpdate>;
+/** A dispatcher's write on a load. Unlike a driver's, it is not queued. */
+type LoadMutation<Variables> = UseMutationResult<TripUpdate, Error, Variables>;
+
+export function useRecordStep(loadId: string): LoadMutation<StatusEventInput> {
+  const api = useApi();
+  return useMutation({ mutationFn: (input) => recordStep(api, loadId, input) });
 }
 
-/** A dispatcher's writes on a load. Unlike a driver's, they are not queued. */
-export function useLoadMutations(loadId: string): LoadMutations {
+export function useOverrideEvent(eventId: string): LoadMutation<string> {
   const api = useApi();
-  const { mutateAsync } = useMutation({ mutationFn: (sendRequest: () => Promise<TripUpdate>) => sendRequest() });
-  return {
-    recordStep: (input) => mutateAsync(() => recordStep(api, loadId, input)),
-    overrideEvent: (eventId, reason) => mutateAsync(() => overrideEvent(api, eventId, reason)),
-    revertEvent: (eventId, reason) => mutateAsync(() => revertEvent(api, eventId, reason)),
-    rejectLoad: (reason) => mutateAsync(() => rejectLoad(api, loadId, reason)),
-    cancelLoad: (reason) => mutateAsync(() => cancelLoad(api, loadId, reason)),
-    addNote: (text) => mutateAsync(() => addLoadNote(api, loadId, text)),
-  };
+  return useMutation({ mutationFn: (reason) => overrideEvent(api, eventId, reason) });
+}
+
+export function useRevertEvent(eventId: string): LoadMutation<string> {
+  const api = useApi();
+  return useMutation({ mutationFn: (reason) => revertEvent(api, eventId, reason) });
+}
+
+export function useRejectLoad(loadId: string): LoadMutation<string> {
+  const api = useApi();
+  return useMutation({ mutationFn: (reason) => rejectLoad(api, loadId, reason) });
+}
+
+export function useCancelLoad(loadId: string): LoadMutation<string> {
+  const api = useApi();
+  return useMutation({ mutationFn: (reason) => cancelLoad(api, loadId, reason) });
+}
+
+export function useAddLoadNote(loadId: string): LoadMutation<string> {
+  const api = useApi();
+  return useMutation({ mutationFn: (text) => addLoadNote(api, loadId, text) });
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter';
 import { colors, sizes, spacing } from '../../theme/theme';
+import { formatTimeNear } from '../orders/format-time-near';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -42,10 +43,8 @@ function TimelineRow({ marker, isLast, trailing, children }: TimelineRowProps): 
   );
 }
 
-/** The device time has its date only if that differs from the date of `scheduledAt`. */
 function EventDetails({ event, scheduledAt }: { event: StatusEvent; scheduledAt: string }): ReactNode {
   const formatter = useFormatter();
-  const { formatDay, formatTime, formatDateTime } = formatter;
   const flags = listEventFlags(event);
   const titleStyle = event.state === 'reverted' && styles.reverted;
   return (
@@ -55,7 +54,7 @@ function EventDetails({ event, scheduledAt }: { event: StatusEvent; scheduledAt:
           {event.status_name}
         </AppText>
         <AppText variant="bodyStrong" style={[styles.time, titleStyle]}>
-          {formatDay(event.at) === formatDay(scheduledAt) ? formatTime(event.at) : formatDateTime(event.at)}
+          {formatTimeNear(event.at, scheduledAt, formatter)}
         </AppText>
       </Row>
       {describeEventHistory(event, formatter).map((line) => (

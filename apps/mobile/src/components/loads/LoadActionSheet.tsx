@@ -3,7 +3,7 @@ import type { TripStatus } from '@pourpace/shared/schemas/trip-statuses';
 import type { StatusEvent, Trip } from '@pourpace/shared/schemas/trips';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLoadMutations } from '../../hooks/use-loads';
+import { useCancelLoad, useOverrideEvent, useRejectLoad, useRevertEvent } from '../../hooks/use-loads';
 import { AssignmentSheet } from '../board/AssignmentSheet';
 import { ReasonSheet } from '../form/ReasonSheet';
 import { showToast } from '../ui/Toast';
@@ -22,9 +22,9 @@ interface ActionSheetProps {
 
 function OverrideSheet({ trip, event, onClose }: ActionSheetProps & { event: StatusEvent }): ReactNode {
   const { t } = useTranslation();
-  const { overrideEvent } = useLoadMutations(trip.id);
+  const overrideEvent = useOverrideEvent(event.id);
   const submitOverride = async (reason: string): Promise<void> => {
-    const { trip: targetTrip } = await overrideEvent(event.id, reason);
+    const { trip: targetTrip } = await overrideEvent.mutateAsync(reason);
     if (targetTrip && targetTrip.id !== trip.id) {
       showToast({ tone: 'info', title: t('loads.override.extraLoadAdded', { seq: targetTrip.seq }) });
     }
@@ -41,9 +41,47 @@ function OverrideSheet({ trip, event, onClose }: ActionSheetProps & { event: Sta
   );
 }
 
-export function LoadActionSheet({ trip, action, onClose }: ActionSheetProps & { action: LoadAction }): ReactNode {
+function RevertSheet({
+  type,
+  event,
+  onClose,
+}: {
+  type: 'decline' | 'revert';
+  event: StatusEvent;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
-  const { revertEvent, rejectLoad, cancelLoad } = useLoadMutations(trip.id);
+  const revertEvent = useRevertEvent(event.id);
+  return (
+    <ReasonSheet
+      destructive
+      title={t(`loads.${type}.title`, { status: event.status_name })}
+      subtitle={t(`loads.${type}.hint`)}
+      commonReasons={t(`loads.${type}.reasons`, { returnObjects: true })}
+      confirmLabel={t(`loads.${type}.confirm`)}
+      onConfirm={revertEvent.mutateAsync}
+      onClose={onClose}
+    />
+  );
+}
+
+function EndLoadSheet({ trip, type, onClose }: ActionSheetProps & { type: 'reject' | 'cancel' }): ReactNode {
+  const { t } = useTranslation();
+  const mutations = { reject: useRejectLoad(trip.id), cancel: useCancelLoad(trip.id) };
+  return (
+    <ReasonSheet
+      destructive
+      title={t(`loads.${type}.title`)}
+      subtitle={t(`loads.${type}.hint`)}
+      commonReasons={t(`loads.${type}.reasons`, { returnObjects: true })}
+      confirmLabel={t(`loads.${type}.confirm`)}
+      onConfirm={mutations[type].mutateAsync}
+      onClose={onClose}
+    />
+  );
+}
+
+export function LoadActionSheet({ trip, action, onClose }: ActionSheetProps & { action: LoadAction }): ReactNode {
   switch (action.type) {
     case 'assign':
       return <AssignmentSheet load={trip} onClose={onClose} />;
@@ -53,29 +91,9 @@ export function LoadActionSheet({ trip, action, onClose }: ActionSheetProps & { 
       return <OverrideSheet trip={trip} event={action.event} onClose={onClose} />;
     case 'decline':
     case 'revert':
-      return (
-        <ReasonSheet
-          destructive
-          title={t(`loads.${action.type}.title`, { status: action.event.status_name })}
-          subtitle={t(`loads.${action.type}.hint`)}
-          commonReasons={t(`loads.${action.type}.reasons`, { returnObjects: true })}
-          confirmLabel={t(`loads.${action.type}.confirm`)}
-          onConfirm={(reason) => revertEvent(action.event.id, reason)}
-          onClose={onClose}
-        />
-      );
+      return <RevertSheet type={action.type} event={action.event} onClose={onClose} />;
     case 'reject':
     case 'cancel':
-      return (
-        <ReasonSheet
-          destructive
-          title={t(`loads.${action.type}.title`)}
-          subtitle={t(`loads.${action.type}.hint`)}
-          commonReasons={t(`loads.${action.type}.reasons`, { returnObjects: true })}
-          confirmLabel={t(`loads.${action.type}.confirm`)}
-          onConfirm={action.type === 'reject' ? rejectLoad : cancelLoad}
-          onClose={onClose}
-        />
-      );
+      return <EndLoadSheet trip={trip} type={action.type} onClose={onClose} />;
   }
 }

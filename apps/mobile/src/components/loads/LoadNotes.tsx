@@ -1,7 +1,7 @@
 import type { Trip } from '@pourpace/shared/schemas/trips';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLoadMutations } from '../../hooks/use-loads';
+import { useAddLoadNote } from '../../hooks/use-loads';
 import { usePermission } from '../../hooks/use-session';
 import { colors } from '../../theme/theme';
 import { AppText } from '../ui/AppText';
@@ -12,13 +12,13 @@ import { NoteSheet } from './NoteSheet';
 export function LoadNotes({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const canWrite = usePermission('trips:write');
-  const { addNote } = useLoadMutations(trip.id);
+  const addNote = useAddLoadNote(trip.id);
   const [isAdding, setIsAdding] = useState(false);
   const lines = trip.notes ? trip.notes.split('\n') : [t('loads.noNotes')];
   return (
     <Card>
-      {lines.map((line) => (
-        <AppText key={line} color={colors.secondaryText}>
+      {lines.map((line, index) => (
+        <AppText key={index} color={colors.secondaryText}>
           {line}
         </AppText>
       ))}
@@ -30,7 +30,7 @@ export function LoadNotes({ trip }: { trip: Trip }): ReactNode {
           onPress={() => setIsAdding(true)}
         />
       )}
-      {isAdding && <NoteSheet onSave={addNote} onClose={() => setIsAdding(false)} />}
+      {isAdding && <NoteSheet onSave={addNote.mutateAsync} onClose={() => setIsAdding(false)} />}
     </Card>
   );
 }

@@ -25,10 +25,14 @@ export function NoteSheet({ onSave, onClose }: NoteSheetProps): ReactNode {
       subtitle={t('driver.noteHint')}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t('driver.saveNote')} loading={formState.isSubmitting} onPress={saveNote} />
+        </>
+      }
     >
       <TextField control={control} name="text" label={t('driver.note')} multiline autoFocus />
-      <FormError control={control} />
-      <Button label={t('driver.saveNote')} loading={formState.isSubmitting} onPress={saveNote} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import type { Trip } from '@pourpace/shared/schemas/trips';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { useLoadMutations } from '../../hooks/use-loads';
+import { useRecordStep } from '../../hooks/use-loads';
 import { Field } from '../form/Field';
 import { ReasonSheet } from '../form/ReasonSheet';
 import { Card } from '../ui/Card';
@@ -22,7 +22,7 @@ interface RecordStepSheetProps {
 /** Records `status` on the driver's behalf, at a time between the previous step and now. */
 export function RecordStepSheet({ trip, status, onClose }: RecordStepSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { recordStep } = useLoadMutations(trip.id);
+  const recordStep = useRecordStep(trip.id);
   // A retry after a lost response sends the same id, so the step is stored once.
   const [eventId] = useState(() => uuid.v4());
   const [openedAt] = useState(() => new Date().toISOString());
@@ -31,7 +31,7 @@ export function RecordStepSheet({ trip, status, onClose }: RecordStepSheetProps)
   const pastMinutes = PAST_MINUTE_OPTIONS.filter((minutes) => addMinutes(openedAt, -minutes) >= previousStepTime);
 
   const submitStep = (reason: string): Promise<unknown> =>
-    recordStep({
+    recordStep.mutateAsync({
       id: eventId,
       status_id: status.id,
       workflow_version: trip.workflow.workflow_version,

@@ -20,7 +20,7 @@ import { MouldLabels } from './MouldLabels';
 const specimenPlanSchema = sampleInputSchema.pick({ id: true, taken_at: true, specimen_count: true });
 
 function buildLoadOption(load: SamplingLoad, { formatDateTime }: Formatter): Option {
-  const { label, icon, color } = getLoadAppearance({ state: load.state, status_name: null, status_color: null });
+  const { label, icon, color } = getLoadAppearance(load);
   return {
     id: load.id,
     label: joinDetails(load.ticket_no, load.site_name),

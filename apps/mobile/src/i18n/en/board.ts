@@ -16,7 +16,6 @@ export const board = {
   suggest_other: 'Suggest trucks for {{count}} loads',
   noLoads: 'No loads on this day',
   noLoadsHint: 'Loads appear here as soon as an order is confirmed.',
-  newOrder: 'New order',
   noTrucks: 'No trucks here yet',
   loadReference: '{{number}} · load {{seq}}',
   assignment: {

@@ -69,6 +69,5 @@ export const reports = {
     figures: 'So far today',
     emptyTitle: 'No pours today',
     emptyMessage: 'Volumes, running pours and trucks appear here once an order for today is confirmed.',
-    newOrder: 'New order',
   },
 } as const;

@@ -1,4 +1,3 @@
-import { getLocalDate } from '@pourpace/shared/rules/time';
 import { sumVolumes } from '@pourpace/shared/rules/volume';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
@@ -9,6 +8,7 @@ import type { BoardLayout } from '../../components/board/board-layout';
 import { BoardDay } from '../../components/board/BoardDay';
 import { BoardFilters } from '../../components/board/BoardFilters';
 import { useBoardLayout } from '../../components/board/use-board-layout';
+import { useNewOrderAction } from '../../components/orders/use-new-order-action';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Notice } from '../../components/ui/Notice';
@@ -16,13 +16,11 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { Screen, ScreenFooter } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useNow } from '../../hooks/use-now';
 import { usePermission } from '../../hooks/use-session';
+import { useToday } from '../../hooks/use-today';
 import { formatNumber, type Formatter } from '../../i18n/formatter';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/theme';
-
-const DATE_CHECK_INTERVAL_MS = 60_000;
 
 /** A load that runs past midnight counts on the day of its scheduled time only. */
 function describeProgress({ plantLoads, dayStart }: BoardLayout, { formatVolume }: Formatter): string | undefined {
@@ -36,20 +34,14 @@ function describeProgress({ plantLoads, dayStart }: BoardLayout, { formatVolume 
 }
 
 function NoLoads({ onRefresh }: { onRefresh(): Promise<unknown> }): ReactNode {
-  const navigation = useNavigation();
-  const canCreateOrder = usePermission('orders:write');
-  const action = {
-    icon: 'add',
-    label: t('board.newOrder'),
-    onPress: () => navigation.navigate('OrderEditor'),
-  } as const;
+  const newOrderAction = useNewOrderAction();
   return (
     <ScrollBody onRefresh={onRefresh}>
       <EmptyState
         icon="calendar-outline"
         title={t('board.noLoads')}
         message={t('board.noLoadsHint')}
-        action={canCreateOrder ? action : undefined}
+        action={newOrderAction}
       />
     </ScrollBody>
   );
@@ -88,7 +80,7 @@ function SuggestFooter({ layout, plantId }: { layout: BoardLayout; plantId?: str
 
 export function BoardScreen({ route, navigation }: RouteProps<'Board'>): ReactNode {
   const formatter = useFormatter();
-  const today = getLocalDate(useNow(DATE_CHECK_INTERVAL_MS), formatter.timezone);
+  const today = useToday();
   const { date = today, plantId } = route.params ?? {};
   const layoutQuery = useBoardLayout(date, plantId);
   return (

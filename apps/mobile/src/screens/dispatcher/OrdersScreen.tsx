@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderFilters, type OrderFilter } from '../../components/orders/OrderFilters';
 import { OrderRow } from '../../components/orders/OrderRow';
+import { useNewOrderAction } from '../../components/orders/use-new-order-action';
 import { Button } from '../../components/ui/Button';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { QueryList } from '../../components/ui/QueryList';
@@ -9,13 +10,11 @@ import { Screen } from '../../components/ui/Screen';
 import { SearchBar } from '../../components/ui/SearchBar';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useOrders } from '../../hooks/use-orders';
-import { usePermission } from '../../hooks/use-session';
-import type { RouteProps } from '../../navigation/routes';
 
-export function OrdersScreen({ navigation }: RouteProps<'Orders'>): ReactNode {
+export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const canWrite = usePermission('orders:write');
+  const newOrderAction = useNewOrderAction();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<OrderFilter>({});
   const ordersQuery = useOrders({ ...filter, search, sort: filter.from ? 'asc' : 'desc' });
@@ -23,8 +22,8 @@ export function OrdersScreen({ navigation }: RouteProps<'Orders'>): ReactNode {
   const hasFilter = Boolean(filter.state ?? filter.from);
   const noOrders: EmptyStateProps = {
     icon: 'receipt-outline',
-    title: t(canWrite ? 'orders.list.empty' : 'orders.list.emptyReadOnly'),
-    message: t(canWrite ? 'orders.list.emptyHint' : 'orders.list.emptyReadOnlyHint'),
+    title: t(newOrderAction ? 'orders.list.empty' : 'orders.list.emptyReadOnly'),
+    message: t(newOrderAction ? 'orders.list.emptyHint' : 'orders.list.emptyReadOnlyHint'),
   };
   const noMatches: EmptyStateProps = {
     icon: 'search',
@@ -38,11 +37,7 @@ export function OrdersScreen({ navigation }: RouteProps<'Orders'>): ReactNode {
     <Screen
       title={t('menu.Orders')}
       subtitle={t('orders.list.subtitle')}
-      footer={
-        canWrite && (
-          <Button icon="add" label={t('orders.newOrder')} onPress={() => navigation.navigate('OrderEditor')} />
-        )
-      }
+      footer={newOrderAction && <Button {...newOrderAction} />}
     >
       <SearchBar placeholder={t('orders.list.search')} onSearch={setSearch} />
       <OrderFilters filter={filter} onChange={setFilter} />

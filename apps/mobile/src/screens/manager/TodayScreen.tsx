@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttentionRow } from '../../components/board/AttentionRow';
 import { OrderRow } from '../../components/orders/OrderRow';
+import { useNewOrderAction } from '../../components/orders/use-new-order-action';
 import { ReportTiles } from '../../components/reports/ReportTiles';
 import { DayVolumeCard, TruckStatusCard } from '../../components/reports/TodayCards';
 import { SetupChecklist } from '../../components/setup/SetupChecklist';
@@ -18,7 +19,6 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useOrders } from '../../hooks/use-orders';
 import { useReport, useTodaySummary } from '../../hooks/use-reports';
-import { usePermission } from '../../hooks/use-session';
 import { useToday } from '../../hooks/use-today';
 
 const MAX_LISTED_ORDER_COUNT = 6;
@@ -60,8 +60,7 @@ function WorkingDay({ summary, today }: { summary: TodaySummary; today: string }
 
 function EmptyDay(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canCreateOrders = usePermission('orders:write');
+  const newOrderAction = useNewOrderAction();
   return (
     <>
       <SetupChecklist />
@@ -70,16 +69,7 @@ function EmptyDay(): ReactNode {
         icon="sunny-outline"
         title={t('reports.today.emptyTitle')}
         message={t('reports.today.emptyMessage')}
-        action={
-          canCreateOrders
-            ? {
-                icon: 'add',
-                variant: 'secondary',
-                label: t('reports.today.newOrder'),
-                onPress: () => navigation.navigate('OrderEditor'),
-              }
-            : undefined
-        }
+        action={newOrderAction}
       />
     </>
   );
