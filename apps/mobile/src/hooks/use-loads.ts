@@ -6,7 +6,6 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { QueryState } from '../components/ui/QueryContent';
 import { projectTrip, type DriverTrip } from '../offline/trip-projection';
 import {
   addLoadNote,
@@ -17,6 +16,7 @@ import {
   rejectLoad,
   revertEvent,
 } from '../services/loads.service';
+import type { QueryState } from './query-state';
 import { useDriverTrips } from './use-driver-trips';
 import { useApi } from './use-session';
 

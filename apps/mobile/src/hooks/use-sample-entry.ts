@@ -3,8 +3,8 @@ import type { SampleInput, SamplingLoad } from '@pourpace/shared/schemas/samples
 import type { TestStandard } from '@pourpace/shared/schemas/test-standards';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
-import type { QueryState } from '../components/ui/QueryContent';
 import { fetchSamplingLoads } from '../services/samples.service';
+import type { QueryState } from './query-state';
 import { usePendingItems } from './use-queue';
 import { useApi, useCompany, useSession } from './use-session';
 import { useTestStandards } from './use-test-standards';

@@ -43,7 +43,7 @@ export function PinFields({ kind, readOnly }: PinMapProps): ReactNode {
         name="geofence_m"
         label={t('masterData.pins.radius')}
         hint={t('masterData.pins.radiusHint')}
-        unit={t('masterData.units.meters')}
+        unit={t('units.meters')}
         separatorMeaning="thousands"
         readOnly={readOnly}
       />

@@ -56,14 +56,14 @@ export function ResultFields({ control, specimen }: ResultFieldsProps): ReactNod
           control={control}
           name="load_kn"
           label={t('quality.results.breakLoad')}
-          unit={t('quality.units.kilonewtons')}
+          unit={t('units.kilonewtons')}
         />
         <NumberField
           fill
           control={control}
           name="area_mm2"
           label={t('quality.results.area')}
-          unit={t('quality.units.squareMillimeters')}
+          unit={t('units.squareMillimeters')}
           separatorMeaning="thousands"
         />
       </Row>

@@ -60,24 +60,18 @@ export function SampleFields({ control, loads, standards }: SampleFieldsProps): 
         control={control}
         name="slump_mm"
         label={t('quality.samples.slump')}
-        unit={t('quality.units.millimeters')}
+        unit={t('units.millimeters')}
         hint={load && t('quality.samples.targetSlump', { mix: load.mix_code, value: load.target_slump_mm })}
       />
       <Row align="flex-start">
-        <NumberField
-          fill
-          control={control}
-          name="air_pct"
-          label={t('quality.samples.air')}
-          unit={t('quality.units.percent')}
-        />
+        <NumberField fill control={control} name="air_pct" label={t('quality.samples.air')} unit={t('units.percent')} />
         <NumberField
           fill
           signed
           control={control}
           name="temp_c"
           label={t('quality.samples.temperature')}
-          unit={t('quality.units.celsius')}
+          unit={t('units.celsius')}
         />
       </Row>
       <Row align="flex-start">

@@ -22,7 +22,7 @@ export function StrengthFigure({ label, strengthMpa, badge }: StrengthFigureProp
         </AppText>
         <AppText variant="display">
           {strengthMpa ?? NO_VALUE}
-          <AppText color={colors.secondaryText}> {t('quality.units.megapascals')}</AppText>
+          <AppText color={colors.secondaryText}> {t('units.megapascals')}</AppText>
         </AppText>
       </Column>
       {badge}

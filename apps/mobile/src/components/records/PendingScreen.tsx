@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import type { QueryState } from '../../hooks/query-state';
 import { ErrorState } from '../ui/EmptyState';
-import type { QueryState } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { QueryState } from '../ui/QueryContent';
+import type { QueryState } from '../../hooks/query-state';
 import { PendingScreen } from './PendingScreen';
 
 interface RecordLoaderProps<Item> {

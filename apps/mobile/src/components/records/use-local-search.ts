@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import type { QueryState } from '../../hooks/query-state';
 import type { MasterRecord } from '../../hooks/use-records';
-import type { QueryState } from '../ui/QueryContent';
 import { matchesSearch } from '../ui/SearchBar';
 import type { SearchedQuery } from './SearchableList';
 

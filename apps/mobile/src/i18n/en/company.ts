@@ -15,7 +15,6 @@ export const company = {
   volumeUnits: { m3: 'Cubic metres (m³)', yd3: 'Cubic yards (yd³)' },
   conflictWindow: 'Truck time per load',
   conflictWindowHint: 'How long a load keeps its truck and driver busy. New orders start with this value.',
-  minutesUnit: 'min',
   checklist: {
     title: 'Get ready to deliver',
     progress: '{{doneCount}} of {{stepCount}}',

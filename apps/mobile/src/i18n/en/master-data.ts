@@ -7,14 +7,6 @@ export const masterData = {
   wasDeactivated: '{{name}} is deactivated',
   wasReactivated: '{{name}} is active again',
   wasDeleted: '{{name}} is deleted',
-  units: {
-    meters: 'm',
-    millimeters: 'mm',
-    megapascals: 'MPa',
-    minutes: 'min',
-    days: 'days',
-    percentOfTarget: '% of target',
-  },
   deletion: { title: 'Delete {{name}}?', message: 'This cannot be undone.' },
   deactivation: {
     title: 'Deactivate {{name}}?',
@@ -133,6 +125,7 @@ export const masterData = {
     agesHint: 'Separated by commas. The last age decides the certificate.',
     agesInvalid: 'Enter up to {{maxCount}} whole numbers from 1 to {{maxDays}}, such as 7, 28',
     acceptance: 'Lowest single result',
+    percentOfTarget: '% of target',
     acceptanceHint: 'One result below this makes a certificate non-conforming. A change applies to new samples only.',
   },
   pins: {

@@ -4,7 +4,6 @@ export const orders = {
   newOrder: 'New order',
   noDate: 'No date yet',
   perHour: '{{amount}}/h',
-  minuteUnit: 'min',
   load: 'Load {{seq}}',
   fields: {
     state: 'State',

@@ -1,12 +1,4 @@
 export const quality = {
-  units: {
-    kilonewtons: 'kN',
-    megapascals: 'MPa',
-    millimeters: 'mm',
-    squareMillimeters: 'mm²',
-    percent: '%',
-    celsius: '°C',
-  },
   strengthValue: '{{value}} MPa',
   age_one: '{{count}} day',
   age_other: '{{count}} days',

@@ -35,7 +35,7 @@ export function CompanySettingsScreen({ navigation }: RouteProps<'CompanySetting
         name="conflict_window_minutes"
         label={t('company.conflictWindow')}
         hint={t('company.conflictWindowHint')}
-        unit={t('company.minutesUnit')}
+        unit={t('units.minutes')}
       />
     </FormScreen>
   );

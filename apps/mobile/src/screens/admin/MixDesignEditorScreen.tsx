@@ -21,7 +21,7 @@ function MixDesignForm({ mix }: { mix: MixDesign | undefined }): ReactNode {
   const readOnly = !usePermission('mixes:write');
   const form = useAppForm(mixFormSchema, mix ?? { code: '', discharge_limit_minutes: DEFAULT_DISCHARGE_LIMIT_MINUTES });
   const fieldProps = { control: form.control, readOnly };
-  const millimeters = t('masterData.units.millimeters');
+  const millimeters = t('units.millimeters');
   return (
     <RecordFormScreen
       form={form}
@@ -45,7 +45,7 @@ function MixDesignForm({ mix }: { mix: MixDesign | undefined }): ReactNode {
         name="target_strength_mpa"
         label={t('masterData.mixes.strength')}
         hint={t('masterData.mixes.strengthHint')}
-        unit={t('masterData.units.megapascals')}
+        unit={t('units.megapascals')}
       />
       <Row gap="md" align="flex-start">
         <NumberField {...fieldProps} fill name="slump_mm" label={t('masterData.mixes.slump')} unit={millimeters} />
@@ -62,7 +62,7 @@ function MixDesignForm({ mix }: { mix: MixDesign | undefined }): ReactNode {
         name="discharge_limit_minutes"
         label={t('masterData.mixes.dischargeLimit')}
         hint={t('masterData.mixes.dischargeLimitHint')}
-        unit={t('masterData.units.minutes')}
+        unit={t('units.minutes')}
       />
     </RecordFormScreen>
   );

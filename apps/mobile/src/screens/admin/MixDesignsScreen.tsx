@@ -33,7 +33,7 @@ export function MixDesignsScreen({ navigation }: RouteProps<'MixDesigns'>): Reac
             color={colors.teal}
             title={mix.code}
             subtitle={t('masterData.mixes.summary', { slump: mix.slump_mm, aggregate: mix.max_aggregate_mm })}
-            figure={`${mix.target_strength_mpa} ${t('masterData.units.megapascals')}`}
+            figure={`${mix.target_strength_mpa} ${t('units.megapascals')}`}
             active={mix.active}
             onPress={() => navigation.navigate('MixDesignEditor', { mixId: mix.id })}
           />

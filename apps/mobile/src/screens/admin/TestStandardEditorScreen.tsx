@@ -69,7 +69,7 @@ function TestStandardForm({ standard }: { standard: TestStandard | undefined }):
         name="ages_days"
         label={t('masterData.standards.ages')}
         hint={t('masterData.standards.agesHint')}
-        unit={t('masterData.units.days')}
+        unit={t('units.days')}
         keyboardType="numbers-and-punctuation"
       />
       <NumberField
@@ -77,7 +77,7 @@ function TestStandardForm({ standard }: { standard: TestStandard | undefined }):
         name="acceptance_pct"
         label={t('masterData.standards.acceptance')}
         hint={t('masterData.standards.acceptanceHint')}
-        unit={t('masterData.units.percentOfTarget')}
+        unit={t('masterData.standards.percentOfTarget')}
       />
     </RecordFormScreen>
   );

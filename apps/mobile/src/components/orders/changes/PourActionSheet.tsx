@@ -44,7 +44,7 @@ function MoveSheet({ order, onClose }: ActionSheetProps): ReactNode {
         name="minutes"
         label={t('orders.changes.minutes')}
         hint={t('orders.changes.minutesHint')}
-        unit={t('orders.minuteUnit')}
+        unit={t('units.minutes')}
       />
     </PourChangeSheet>
   );

@@ -4,6 +4,7 @@ import type { LoadEffects, PourChange } from '@pourpace/shared/schemas/pour-chan
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { QueryState } from '../../../hooks/query-state';
 import { useReloadOrder } from '../../../hooks/use-orders';
 import { useChangePour, usePourChangePreview } from '../../../hooks/use-pour-changes';
 import { describeError } from '../../../i18n/describe-error';
@@ -12,7 +13,6 @@ import { colors } from '../../../theme/theme';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
-import type { QueryState } from '../../ui/QueryContent';
 import { Sheet } from '../../ui/Sheet';
 import { showSuccess, showToast } from '../../ui/Toast';
 import { LoadEffectList } from './LoadEffectList';

@@ -106,7 +106,7 @@ export function DispatchFields({ form, plants }: Pick<FieldsProps, 'form'> & Pic
       <SelectField {...bindField(form, 'plant_id')} icon="business-outline" options={plantOptions} />
       <Row gap="md" align="flex-start">
         <NumberField fill {...bindField(form, 'load_size')} unit={volumeUnit} />
-        <NumberField fill {...bindField(form, 'conflict_window_minutes')} unit={t('orders.minuteUnit')} />
+        <NumberField fill {...bindField(form, 'conflict_window_minutes')} unit={t('units.minutes')} />
       </Row>
     </>
   );
