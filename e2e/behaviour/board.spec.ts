@@ -8,7 +8,7 @@ import {
   fetchTrip,
   getTomorrowAt,
 } from '../../apps/api/test/support/order-builders.ts';
-import { tapButton } from '../support/actions.ts';
+import { openMenuItem, tapButton } from '../support/actions.ts';
 import { dragToRow, getBlock, openTomorrowsBoard } from '../support/board.ts';
 import { test } from '../support/fixtures.ts';
 import { createTouchInput, getCenter } from '../support/touch.ts';
@@ -129,4 +129,17 @@ test("today's board opens at the current time", async ({ openApp, seedLogins }) 
   const page = await openApp(seedLogins.dispatcher);
 
   await expect(page.getByText('11:00', { exact: true })).toBeInViewport();
+});
+
+test("an order's Board button shows its load, although the day starts hours earlier", async ({ openApp, server }) => {
+  const fixture = await createCompanyFixture(server);
+  await createPlannedLoad(fixture, AT_TEN);
+  await createPlannedLoad(fixture, { requested_at: getTomorrowAt('17:00') });
+  const page = await openApp(fixture.dispatcher);
+  await openMenuItem(page, 'Orders');
+  await tapButton(page, /17:00/);
+
+  await tapButton(page, 'Board');
+
+  await expect(getBlock(page, /17:00.*To assign/)).toBeInViewport();
 });

@@ -4,9 +4,11 @@ import {
   buildLoad,
   buildTruck,
   DATE,
+  getTimeOnDate,
 } from '../../../packages/shared/test/support/dispatch-records.ts';
 import {
   buildBoardLayout,
+  getDefaultFocusTime,
   HOUR_WIDTH,
   LABEL_WIDTH,
   LANE_HEIGHT,
@@ -127,5 +129,21 @@ describe('findDropTarget', () => {
     const layout = buildLayout({ loads: [buildAssignedLoad('09:00', truck, { state })] });
 
     expect(findFirstTarget(buildLoad('10:00'), layout).error?.code).toBe(expectedCode);
+  });
+});
+
+describe('a board with loads at 09:00 and 13:00', () => {
+  const layout = buildLayout({ loads: [buildLoad('09:00'), buildLoad('13:00')] });
+
+  it.each([
+    ['05:00', '09:00'],
+    ['11:30', '11:30'],
+    ['20:00', '13:00'],
+  ])('that is opened at %s focuses on %s', (currentTime, expectedTime) => {
+    expect(getDefaultFocusTime(layout, getTimeOnDate(currentTime))).toBe(getTimeOnDate(expectedTime));
+  });
+
+  it('focuses on its first load once the day has ended', () => {
+    expect(getDefaultFocusTime(layout, layout.dayEnd)).toBe(getTimeOnDate('09:00'));
   });
 });

@@ -7,6 +7,7 @@ import {
 } from '../../api/test/support/quality-builders.ts';
 import { openMenuItem, pressButton } from './support/actions';
 import { api } from './support/api';
+import { openOrder } from './support/orders';
 import { launchApp } from './support/phone';
 import { waitForSharedFile } from './support/shared-files';
 
@@ -61,6 +62,16 @@ it('offers a dispatcher no Void action', async () => {
   await openCertificate(fixture.dispatcher);
 
   expect(screen.queryByRole('button', { name: 'Void' })).toBeNull();
+});
+
+it('opens a certificate from its order', async () => {
+  const fixture = await createQualityFixture(api);
+  const { certificate } = await createIssuedCertificate(fixture);
+  await openOrder(fixture.dispatcher, { number: certificate.order_number });
+
+  await pressButton(`No. ${certificate.number}`);
+
+  expect(await screen.findByText('Rule applied')).toBeOnTheScreen();
 });
 
 it('withdraws the certificate that a customer has open when it is voided', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import { advanceLoad, createLoadAtStatus } from '../../api/test/support/order-builders.ts';
 import { formatRange, getPresetRange } from '../src/components/reports/report-ranges';
@@ -34,6 +34,16 @@ it('passes the ticket export to the share sheet', async () => {
   const { shareFile } = phone.device.files;
   await waitFor(() => expect(shareFile).toHaveBeenCalled());
   expect(Buffer.from(shareFile.mock.lastCall[0].bytes).toString()).toContain(`${load.ticket_no},Delivered`);
+});
+
+it('shows the value of the tapped bar', async () => {
+  await openReportsWithOneLoad();
+  const chart = await screen.findByLabelText('Delivered volume');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+  fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 40 } });
+
+  expect(screen.getByText('0.00 m³')).toBeOnTheScreen();
 });
 
 it('explains a range without loads', async () => {

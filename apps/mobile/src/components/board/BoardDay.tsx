@@ -17,7 +17,7 @@ import { showAssignmentResult } from './load-texts';
 import { UnassignedSheet } from './UnassignedSheet';
 
 /** The grid, and what a tap or a drop on it does. */
-export function BoardDay({ layout }: { layout: BoardLayout }): ReactNode {
+export function BoardDay({ layout, focusTime }: { layout: BoardLayout; focusTime?: string }): ReactNode {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const canAssign = usePermission('loads:write');
@@ -64,6 +64,7 @@ export function BoardDay({ layout }: { layout: BoardLayout }): ReactNode {
     <>
       <BoardGrid
         layout={layout}
+        focusTime={focusTime}
         onOpenLoad={openLoad}
         onOpenUnassigned={() => setIsUnassignedOpen(true)}
         onDropLoad={canAssign ? dropLoad : undefined}

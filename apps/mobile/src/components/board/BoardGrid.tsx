@@ -1,10 +1,18 @@
-import { getMinutesBetween } from '@pourpace/shared/rules/time';
 import type { BoardLoad } from '@pourpace/shared/schemas/dispatch';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { colors } from '../../theme/theme';
-import { AXIS_HEIGHT, HOUR_WIDTH, LABEL_WIDTH, LANE_HEIGHT, sumRowHeights, type BoardLayout } from './board-layout';
+import {
+  AXIS_HEIGHT,
+  getDefaultFocusTime,
+  getFocusScrollX,
+  HOUR_WIDTH,
+  LABEL_WIDTH,
+  LANE_HEIGHT,
+  sumRowHeights,
+  type BoardLayout,
+} from './board-layout';
 import { DragLayer } from './DragLayer';
 import type { DropTarget } from './drop-target';
 import { GridContext, type DragController } from './grid-context';
@@ -14,14 +22,6 @@ import { TimeScale } from './TimeScale';
 
 const MAX_UNASSIGNED_HEIGHT_RATIO = 0.33;
 
-/** The whole hour that is about one hour before the current time or, on another day, before the first load. */
-function getInitialScrollX({ dayStart, dayEnd, plantLoads }: BoardLayout): number {
-  const now = new Date().toISOString();
-  const focusTime = now >= dayStart && now < dayEnd ? now : (plantLoads[0]?.scheduled_at ?? dayStart);
-  const focusHour = Math.round(getMinutesBetween(dayStart, focusTime) / 60);
-  return Math.max(0, focusHour - 1) * HOUR_WIDTH;
-}
-
 /** When the lanes do not all fit, half a lane shows that the section scrolls. */
 function getUnassignedHeight({ unassignedRows }: BoardLayout, gridHeight: number): number {
   const wholeLaneCount = Math.max(1, Math.floor((gridHeight * MAX_UNASSIGNED_HEIGHT_RATIO) / LANE_HEIGHT));
@@ -30,6 +30,8 @@ function getUnassignedHeight({ unassignedRows }: BoardLayout, gridHeight: number
 
 interface BoardGridProps {
   layout: BoardLayout;
+  /** The timestamp that the timeline opens at. */
+  focusTime?: string;
   /** It must be a stable function; otherwise every block re-renders with the grid. */
   onOpenLoad(load: BoardLoad): void;
   onOpenUnassigned(): void;
@@ -38,7 +40,7 @@ interface BoardGridProps {
 }
 
 /** The timeline. The unassigned loads stay on top while the trucks scroll, so that any truck is within a drag. */
-export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: BoardGridProps): ReactNode {
+export function BoardGrid({ layout, focusTime, onOpenLoad, onOpenUnassigned, onDropLoad }: BoardGridProps): ReactNode {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState({ width: windowSize.width, height: windowSize.height });
@@ -53,6 +55,8 @@ export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: 
   const trucksTop = unassigned.top + unassigned.height;
   const trucks = useRowSection(layout.truckRows, trucksTop, size.height - trucksTop);
 
+  // Makes the largest scroll offset a whole hour too.
+  const endPadding = (size.width - LABEL_WIDTH) % HOUR_WIDTH;
   const unassignedCount = layout.unassignedLoads.length;
   const isReadOnly = !onDropLoad;
   const contextValue = useMemo(
@@ -65,7 +69,8 @@ export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: 
   );
   const scrollToInitialTime = (contentWidth: number): void => {
     if (hasScrolledRef.current || contentWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: getInitialScrollX(layout), animated: false });
+    const initialTime = focusTime ?? getDefaultFocusTime(layout, new Date().toISOString());
+    scrollViewRef.current?.scrollTo({ x: getFocusScrollX(initialTime, layout.dayStart), animated: false });
     hasScrolledRef.current = true;
   };
 
@@ -74,6 +79,7 @@ export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: 
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
+        snapToInterval={HOUR_WIDTH}
         bounces={false}
         overScrollMode="never"
         showsHorizontalScrollIndicator={false}
@@ -83,7 +89,7 @@ export function BoardGrid({ layout, onOpenLoad, onOpenUnassigned, onDropLoad }: 
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         onContentSizeChange={scrollToInitialTime}
       >
-        <View style={{ width: LABEL_WIDTH + layout.hourCount * HOUR_WIDTH }}>
+        <View style={{ width: LABEL_WIDTH + layout.hourCount * HOUR_WIDTH + endPadding }}>
           <TimeScale dayStart={layout.dayStart} hourCount={layout.hourCount} />
           <StickyView style={styles.labelColumn} />
           <View style={{ marginTop: unassigned.top, height: unassigned.height }}>

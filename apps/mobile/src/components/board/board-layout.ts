@@ -116,3 +116,18 @@ export function buildBoardLayout({ date, trucks, loads }: Board, timezone: strin
   const hourCount = Math.ceil((right - LABEL_WIDTH) / HOUR_WIDTH);
   return { dayStart, dayEnd, hourCount, unassignedRows, truckRows, plantLoads, unassignedLoads, allLoads: loads };
 }
+
+/** `now` between the day's first and last load; otherwise the nearer of the two or, on a past day, the first. */
+export function getDefaultFocusTime({ dayEnd, plantLoads }: BoardLayout, now: string): string {
+  const [firstLoad] = plantLoads;
+  const lastLoad = plantLoads.at(-1);
+  if (!firstLoad || !lastLoad) return now;
+  if (now < firstLoad.loading_due_at || now >= dayEnd) return firstLoad.scheduled_at;
+  return now < lastLoad.window_ends_at ? now : lastLoad.scheduled_at;
+}
+
+/** The offset of the whole hour that is about one hour before `focusTime`. */
+export function getFocusScrollX(focusTime: string, dayStart: string): number {
+  const focusHour = Math.round(getMinutesBetween(dayStart, focusTime) / 60);
+  return Math.max(0, focusHour - 1) * HOUR_WIDTH;
+}

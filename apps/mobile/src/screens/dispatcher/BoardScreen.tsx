@@ -81,7 +81,7 @@ function SuggestFooter({ layout, plantId }: { layout: BoardLayout; plantId?: str
 export function BoardScreen({ route, navigation }: RouteProps<'Board'>): ReactNode {
   const formatter = useFormatter();
   const today = useToday();
-  const { date = today, plantId } = route.params ?? {};
+  const { date = today, plantId, focusTime } = route.params ?? {};
   const layoutQuery = useBoardLayout(date, plantId);
   return (
     <Screen title={t('board.title')} subtitle={layoutQuery.data && describeProgress(layoutQuery.data, formatter)}>
@@ -89,7 +89,9 @@ export function BoardScreen({ route, navigation }: RouteProps<'Board'>): ReactNo
         date={date}
         plantId={plantId}
         // Without a date, the board moves on to the next day at midnight.
-        onDateChange={(newDate) => navigation.setParams({ date: newDate === today ? undefined : newDate })}
+        onDateChange={(newDate) =>
+          navigation.setParams({ date: newDate === today ? undefined : newDate, focusTime: undefined })
+        }
         onPlantChange={(newPlantId) => navigation.setParams({ plantId: newPlantId })}
       />
       <AttentionRow style={styles.banner} />
@@ -100,7 +102,7 @@ export function BoardScreen({ route, navigation }: RouteProps<'Board'>): ReactNo
           ) : (
             <>
               {layout.truckRows.length === 0 && <NoTrucks />}
-              <BoardDay layout={layout} />
+              <BoardDay layout={layout} focusTime={focusTime} />
               <SuggestFooter layout={layout} plantId={plantId} />
             </>
           )

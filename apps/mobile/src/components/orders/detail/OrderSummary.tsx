@@ -16,7 +16,7 @@ import { OrderBadge } from '../OrderBadge';
 import { VolumeFigures } from '../VolumeFigures';
 import { VolumeProgress } from '../VolumeProgress';
 
-/** Opens the order's thread, and the board on the day and plant of `load`. */
+/** Opens the order's thread, and the board at the time and plant of `load`. */
 function OrderShortcuts({ load }: { load: Load }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +38,7 @@ function OrderShortcuts({ load }: { load: Load }): ReactNode {
         variant="secondary"
         icon="calendar"
         label={t('menu.Board')}
-        onPress={() => navigation.navigate('Board', { date, plantId: load.plant_id })}
+        onPress={() => navigation.navigate('Board', { date, plantId: load.plant_id, focusTime: load.scheduled_at })}
       />
     </Row>
   );
