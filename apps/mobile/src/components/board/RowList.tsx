@@ -83,6 +83,8 @@ export function RowList({ section, scrollEnabled }: { section: RowSection; scrol
       })}
       initialNumToRender={Math.max(1, Math.ceil(height / LANE_HEIGHT))}
       windowSize={RENDER_WINDOW_SIZE}
+      // Android detaches a clipped row, which cancels the drag of its block.
+      removeClippedSubviews={false}
       scrollEnabled={scrollEnabled}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
