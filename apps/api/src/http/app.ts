@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -8,6 +9,8 @@ import { handleError, handleUnknownRoute } from './error-handler.ts';
 import { createApiRouter } from './routes.ts';
 
 const MAX_JSON_BODY_SIZE = '256kb';
+/** Smaller responses fit in a few packets, so compressing them would only add latency. */
+const MIN_COMPRESSED_SIZE = '8kb';
 
 /** Logs no header, query string or body, because those carry tokens and codes. */
 function createRequestLogger(logger: Logger): RequestHandler {
@@ -35,6 +38,7 @@ export function createApp(context: ServerContext): Express {
     response.set('Cache-Control', 'no-store');
     next();
   });
+  app.use(compression({ threshold: MIN_COMPRESSED_SIZE, level: 1 }));
   app.use(createApiRouter(context));
   app.use(handleUnknownRoute);
   app.use(handleError);
