@@ -184,6 +184,18 @@ describe('limits and refusals', async () => {
     });
   });
 
+  it('accepts a million empty rows at the end', async () => {
+    const response = await postFile(dispatcher, `name;phone\nElm Homes;\n${';\n'.repeat(1_000_000)}`, '?dry_run=true');
+
+    expect(response.body.items).toHaveLength(1);
+  });
+
+  it('refuses a row below line 200,000', async () => {
+    const response = await postFile(dispatcher, `name${'\n'.repeat(200_000)}Elm Homes`);
+
+    expect(response.body.error.details.reason).toBe('import_too_many_rows');
+  });
+
   it('refuses one byte more than the maximum', async () => {
     const response = await postFile(dispatcher, 'a'.repeat(MAX_IMPORT_BYTES + 1));
 

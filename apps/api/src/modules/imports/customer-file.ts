@@ -11,6 +11,8 @@ import Papa from 'papaparse';
 import { ApiError, createFieldError } from '../../http/api-error.ts';
 
 const MAX_HEADER_LINE_NUMBER = 20;
+/** Bounds the time to parse a file that is mostly empty rows. */
+const MAX_LINE_COUNT = 10 * MAX_IMPORT_ROW_COUNT;
 
 export interface FileRow {
   rowNumber: number;
@@ -53,6 +55,21 @@ function decodeText(bytes: Buffer, encoding: string | null): string {
     throw createFieldError('body', 'import_header_missing', `expected CSV text, detected encoding ${encoding}`);
   }
   return iconv.decode(bytes, encoding);
+}
+
+function createRowLimitError(message: string): ApiError {
+  return new ApiError('payload_too_large', message, {
+    reason: 'import_too_many_rows',
+    limit_rows: MAX_IMPORT_ROW_COUNT,
+  });
+}
+
+/** The lines up to the last one with content. Excel can append a million empty rows. */
+function splitLines(text: string): string[] {
+  const lines = text.split(/\r\n|\r|\n/);
+  const lineCount = lines.findLastIndex((line) => /[^\s,;]/.test(line)) + 1;
+  if (lineCount > MAX_LINE_COUNT) throw createRowLimitError(`The file has more than ${MAX_LINE_COUNT} lines`);
+  return lines.slice(0, lineCount);
 }
 
 /** The header is the first line with a `name` column; any line above it is a title. */
@@ -109,12 +126,7 @@ function parseRecords(lines: string[], header: Header): CsvRecord[] {
 
 function assertRowCount(rowCount: number): void {
   if (rowCount === 0) throw createFieldError('body', 'import_rows_missing', 'the file has no row below its header');
-  if (rowCount > MAX_IMPORT_ROW_COUNT) {
-    throw new ApiError('payload_too_large', `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`, {
-      reason: 'import_too_many_rows',
-      limit_rows: MAX_IMPORT_ROW_COUNT,
-    });
-  }
+  if (rowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError(`The file has more than ${MAX_IMPORT_ROW_COUNT} rows`);
 }
 
 function findSyntaxError({ rowNumber, values, hasQuoteError }: CsvRecord, { headings }: Header): ImportError | null {
@@ -138,7 +150,7 @@ function createFileRow({ rowNumber, values }: CsvRecord, { columns }: Header): F
 
 /** Splits a CSV file into rows of named cells. A file without a header, without rows or with too many is refused. */
 export function readCustomerFile(bytes: Buffer, encoding?: ImportEncoding): CustomerFile {
-  const lines = decodeText(bytes, encoding ?? chardet.detect(bytes)).split(/\r\n|\r|\n/);
+  const lines = splitLines(decodeText(bytes, encoding ?? chardet.detect(bytes)));
   const header = findHeader(lines);
   assertUniqueColumns(header);
   const records = parseRecords(lines, header);
