@@ -12,10 +12,14 @@ const ENTRY_POINT = fileURLToPath(new URL('../src/create-admin.ts', import.meta.
 const server = await startServerForFile();
 
 /** Resolves to the last line of the output. */
-async function runCreateAdmin(email, DATABASE_URL = server.context.config.DATABASE_URL) {
-  const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', ENTRY_POINT, '--email', email], {
-    env: { DATABASE_URL },
-  });
+async function runCreateAdmin(email, { DATABASE_URL = server.context.config.DATABASE_URL, flags = [] } = {}) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', ENTRY_POINT, '--email', email, ...flags],
+    {
+      env: { DATABASE_URL },
+    },
+  );
   return stdout.trimEnd().split('\n').at(-1);
 }
 
@@ -23,7 +27,7 @@ it('migrates an empty database and prints a code', async () => {
   const database = await createTemporaryDatabase();
   onTestFinished(database.drop);
 
-  expect(await runCreateAdmin(generateEmail(), database.url)).toMatch(/^\w{4}-\w{4}-\w{4}$/);
+  expect(await runCreateAdmin(generateEmail(), { DATABASE_URL: database.url })).toMatch(/^\w{4}-\w{4}-\w{4}$/);
 });
 
 it('invites an admin who has no company', async () => {
@@ -42,6 +46,15 @@ it('fails for the email of a user who has joined', async () => {
     code: 1,
     stderr: expect.stringContaining('already exists'),
   });
+});
+
+it("prints a code that resets an admin's password", async () => {
+  const { email } = await createFirstAdmin(server);
+
+  const code = await runCreateAdmin(email, { flags: ['--reset-password'] });
+
+  const response = await createApiClient(server.url).post('/auth/reset-password', { code, password: 'a new password' });
+  expect(response.status).toBe(200);
 });
 
 it('prints the usage for an invalid email', async () => {

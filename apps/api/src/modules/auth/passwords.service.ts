@@ -3,8 +3,14 @@ import type { PasswordChange, PasswordReset, TokenPair } from '@pourpace/shared/
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { createFieldError, createInvalidStateError } from '../../http/api-error.ts';
-import { consumeAccountCode, issueAccountCode, revokeAccountCodes, verifyAccountCode } from './account-codes.ts';
+import { ApiError, createFieldError, createInvalidStateError } from '../../http/api-error.ts';
+import {
+  consumeAccountCode,
+  createAccountCode,
+  issueAccountCode,
+  revokeAccountCodes,
+  verifyAccountCode,
+} from './account-codes.ts';
 import type { Account } from './accounts.ts';
 import { findUserByLogin } from './login.service.ts';
 import { revokeRefreshTokens, startSession, type SessionUser } from './sessions.service.ts';
@@ -33,6 +39,17 @@ export async function requestPasswordReset(context: ServerContext, email: string
       .executeTakeFirst();
     if (user) await issueAccountCode(context, transaction, user.id, 'password_reset');
   });
+}
+
+/** The operator's way to restore access when a company's only admin has lost their password and mail is not set up. */
+export async function createAdminResetCode(db: Database, email: string, now: string): Promise<string> {
+  const admin = await db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ email, role: 'admin', active: true }))
+    .where('joined_at', 'is not', null)
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', `No active admin has joined with email ${email}`));
+  return createAccountCode(db, admin.id, 'password_reset', now);
 }
 
 /** Revokes every session of the code's user and starts a new one. */
