@@ -1,16 +1,19 @@
+const { availableParallelism } = require('node:os');
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     setupFiles: ['<rootDir>/test/support/library-mocks.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/console-check.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/console-check.ts', '<rootDir>/test/support/timer-cleanup.ts'],
   };
 }
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/start-api.ts',
   globalTeardown: '<rootDir>/test/support/stop-api.ts',
+  maxWorkers: Math.min(availableParallelism(), 3),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
