@@ -110,6 +110,17 @@ describe('markers', () => {
   });
 });
 
+it('fits the camera to the first trip that starts while the map is open', async () => {
+  const fixture = await createCompanyFixture(api);
+  const { device } = await openLiveMap(fixture.dispatcher);
+  await screen.findByLabelText('North Plant');
+  device.map.fitToCoordinates.mockClear();
+
+  await createTrackedLoad(fixture);
+
+  await waitFor(() => expect(device.map.fitToCoordinates).toHaveBeenCalled());
+});
+
 describe('the truck sheet', () => {
   it('shows the load, its speed and its ETA', async () => {
     const { fixture } = await createFleet({ positions: [{ speed_kmh: 41.6 }], order: { volume: '19' } });

@@ -15,7 +15,7 @@ interface FleetMapProps {
   loads: FleetLoad[];
   plants: Plant[];
   selectedLoad: FleetLoad | undefined;
-  /** The camera is fitted again when this or the selection changes. */
+  /** The camera is fitted again when this or the selection changes, and when the first trip starts or the last ends. */
   fitKey: string;
   /** Receives undefined for a tap outside every marker. It must be a stable function. */
   onSelect(loadId: string | undefined): void;
@@ -39,7 +39,7 @@ export function FleetMap({ loads, plants, selectedLoad, fitKey, onSelect }: Flee
   return (
     <TrackingMap
       label={t('tracking.mapLabel')}
-      fitKey={[fitKey, plants.length, selectedLoad?.id].join()}
+      fitKey={[fitKey, plants.length, loads.length > 0, selectedLoad?.id].join()}
       getFitCoordinates={getFitCoordinates}
       onPress={() => onSelect(undefined)}
     >
