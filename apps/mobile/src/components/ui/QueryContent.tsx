@@ -5,8 +5,6 @@ import { Entrance } from './Entrance';
 import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 
-export type { QueryState };
-
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
   children(data: Data): ReactNode;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingScreen } from '../../components/records/PendingScreen';
 import { TicketForm } from '../../components/tickets/TicketForm';
-import { QueryContent } from '../../components/ui/QueryContent';
-import { Screen } from '../../components/ui/Screen';
 import { useDriverTrip } from '../../hooks/use-loads';
 import type { RouteProps } from '../../navigation/routes';
 
@@ -10,9 +9,5 @@ export function TicketFormScreen({ route }: RouteProps<'TicketForm'>): ReactNode
   const { t } = useTranslation();
   const tripQuery = useDriverTrip(route.params.loadId);
   if (tripQuery.data) return <TicketForm trip={tripQuery.data} />;
-  return (
-    <Screen title={t('tickets.title')}>
-      <QueryContent query={tripQuery}>{() => null}</QueryContent>
-    </Screen>
-  );
+  return <PendingScreen title={t('tickets.title')} query={tripQuery} />;
 }
