@@ -133,6 +133,7 @@ test('results and their correction', async ({ openApp, server }) => {
   await tapButton(page, 'Damaged before the test');
   await saveScreenshot(page, 'specimen-void');
   await tapButton(page, 'Void specimen');
+  await expect(page.getByText('28 days', { exact: true })).toBeHidden();
   await tapButton(page, /Overdue/);
   await saveScreenshot(page, 'test-result-overdue');
   await tapButton(page, 'Close');

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
 import { advanceLoad, createLoadAtStatus } from '../../api/test/support/order-builders.ts';
 import { formatRange, getPresetRange } from '../src/components/reports/report-ranges';
 import { openMenuItem, pressButton, selectOption } from './support/actions';
 import { api } from './support/api';
 import { launchApp } from './support/phone';
+import { waitForSharedFile } from './support/shared-files';
 
 async function openReportsWithOneLoad() {
   const fixture = await createCompanyFixture(api);
@@ -31,9 +32,7 @@ it('passes the ticket export to the share sheet', async () => {
   await pressButton('Export CSV');
   await pressButton('Tickets');
 
-  const { shareFile } = phone.device.files;
-  await waitFor(() => expect(shareFile).toHaveBeenCalled());
-  expect(Buffer.from(shareFile.mock.lastCall[0].bytes).toString()).toContain(`${load.ticket_no},Delivered`);
+  expect((await waitForSharedFile(phone)).text).toContain(`${load.ticket_no},Delivered`);
 });
 
 it('shows the value of the tapped bar', async () => {
