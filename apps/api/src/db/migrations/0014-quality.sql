@@ -110,6 +110,7 @@ create unique index certificates_order_id_key on certificates (order_id) where s
 create index on certificates (order_id);
 create index on certificates (company_id, coalesce(issued_at, created_at), id);
 create index on certificates (company_id, state, coalesce(issued_at, created_at), id);
+create index on certificates (company_id, coalesce(issued_at, created_at), id) where verdict = 'non_conforming';
 create index on certificates using gin (number gin_trgm_ops) with (fastupdate = off);
 
 -- The key includes the state, so the PDF of an issued certificate is never served once it is void.

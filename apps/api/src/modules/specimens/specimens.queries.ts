@@ -85,7 +85,10 @@ export function listSampleSpecimens(db: Database, user: CurrentUser, sampleId: s
 
 function filterByState(query: SpecimenSelection, state: SpecimenState, today: string): SpecimenSelection {
   if (state === 'tested') return query.where('tested_at', 'is not', null);
-  return query.where('awaiting_test', '=', true).where('due_on', state === 'due' ? '<=' : '>', today);
+  const untested = query.where('awaiting_test', '=', true);
+  if (state === 'due') return untested.where('due_on', '<=', today);
+  // The page order also starts with due_on. Naming the column lets PostgreSQL stop reading its index after one page.
+  return untested.where('due_on', '>', today).orderBy('due_on');
 }
 
 export function listSpecimens(
