@@ -91,6 +91,13 @@ describe('volume', () => {
     });
   });
 
+  it('covers all plants when plant_id is empty', async () => {
+    const fixture = await createCompanyFixture(server);
+    await runTrip(fixture);
+
+    expect((await fetchReport(fixture, DATE, DATE, 'plant_id=')).total_volume).toBe('8.00');
+  });
+
   it('is totalled by truck, largest first', async () => {
     const fixture = await createCompanyFixture(server);
     await runTrip(fixture, { volume: '3' });

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
@@ -24,6 +25,11 @@ function createRequestLogger(logger: Logger): RequestHandler {
   });
 }
 
+/** An empty parameter, as in `?plant_id=`, counts as omitted. */
+function parseQuery(query: string): object {
+  return Object.fromEntries(Object.entries(querystring.parse(query)).filter(([, value]) => value !== ''));
+}
+
 export function createCommonMiddleware(logger: Logger): RequestHandler[] {
   // Any origin may call the API: it authenticates by bearer token and sets no cookie.
   return [createRequestLogger(logger), helmet(), cors({ maxAge: 3600 }), express.json({ limit: MAX_JSON_BODY_SIZE })];
@@ -33,6 +39,7 @@ export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
+  app.set('query parser', parseQuery);
   app.use(createCommonMiddleware(context.logger));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
