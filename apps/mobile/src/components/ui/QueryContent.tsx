@@ -12,7 +12,11 @@ interface QueryContentProps<Data> {
 
 /** Shows a skeleton, an error with Retry, or the data. Data that has loaded stays visible when a refetch fails. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) return <Entrance style={{ flex: 1 }}>{children(query.data)}</Entrance>;
+  if (query.data === undefined) return <QueryPlaceholder query={query} />;
+  return <Entrance style={{ flex: 1 }}>{children(query.data)}</Entrance>;
+}
+
+export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactNode {
   if (!query.error) return <Skeleton />;
   return (
     <ScrollBody>
