@@ -6,15 +6,11 @@ import {
   createUser,
   generateEmail,
 } from '../../apps/api/test/support/company-fixture.ts';
-import { openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
+import { fillField, openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
 import { test } from '../support/sign-on-fixtures.ts';
 
 const LONG_COMPANY_NAME = 'Greater Manchester Aggregates and Ready-Mixed Concrete Partnership';
 const LONG_USER_NAME = 'Maximiliana Wolfeschlegelstein-Hausenberger de la Cruz';
-
-function fillField(page, label, text) {
-  return page.getByLabel(label, { exact: true }).last().fill(text);
-}
 
 async function openUsers(page) {
   await openMenuItem(page, 'Setup');

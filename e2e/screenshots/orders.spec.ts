@@ -13,7 +13,7 @@ import {
   putAssignment,
 } from '../../apps/api/test/support/order-builders.ts';
 import { createPour, patchOrder, startAndRejectLoad } from '../../apps/api/test/support/pour-builders.ts';
-import { openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
+import { fillField, openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 async function openOrders(openApp, user) {
@@ -24,10 +24,6 @@ async function openOrders(openApp, user) {
 
 function scrollToButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().scrollIntoViewIfNeeded();
-}
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
 test("the dispatcher's orders", async ({ openApp, seedLogins }) => {

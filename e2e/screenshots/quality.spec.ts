@@ -7,15 +7,11 @@ import {
   createQualityFixture,
   createSample,
 } from '../../apps/api/test/support/quality-builders.ts';
-import { openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
+import { fillField, openMenuItem, saveScreenshot, tapButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 async function tapFirstButton(page, name) {
   await page.getByRole('button', { name }).first().tap();
-}
-
-async function fillField(page, label, text) {
-  await page.getByLabel(label, { exact: true }).fill(text);
 }
 
 async function createLongNameFixture(server) {

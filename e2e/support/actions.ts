@@ -9,6 +9,10 @@ export async function tapButton(page, name) {
   await page.getByRole('button', { name, exact: true }).last().tap();
 }
 
+export async function fillField(page, label, text) {
+  await page.getByLabel(label, { exact: true }).last().fill(text);
+}
+
 /** Opens a tab or another screen through the drawer. */
 export async function openMenuItem(page, name) {
   await tapButton(page, 'Open menu');

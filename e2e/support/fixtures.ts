@@ -1,18 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { findMorningTimezone } from '../../apps/api/test/support/morning-timezone.ts';
 import { startTestServer } from '../../apps/api/test/support/test-server.ts';
 import { DEV_LOGINS, DEV_PASSWORD } from '../../dev/server/seed/dev-logins.ts';
 import { seedDevData } from '../../dev/server/seed/seed-dev-data.ts';
-import { tapButton } from './actions.ts';
+import { fillField, tapButton } from './actions.ts';
 
 /** The browser logs failed requests, which tests cause on purpose, and libraries log notes about their web builds. */
 const IGNORED_CONSOLE_PATTERN =
   /^Failed to load resource|^WebSocket connection|^\[Reanimated\] Reduced motion|useNativeDriver/;
-
-/** A fixed-offset zone in which it is now between 10:00 and 11:00, so that the seeded day never spans midnight. */
-function findMorningTimezone() {
-  const hoursBehindUtc = ((new Date().getUTCHours() + 1) % 24) - 11;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
 
 export const test = baseTest.extend({
   /** The real API on a temporary database. */
@@ -52,8 +47,8 @@ export const test = baseTest.extend({
       });
       await page.goto(process.env.PREVIEW_URL);
       if (user) {
-        await page.getByLabel('Email', { exact: true }).fill(user.email);
-        await page.getByLabel('Password', { exact: true }).fill(user.password);
+        await fillField(page, 'Email', user.email);
+        await fillField(page, 'Password', user.password);
         await tapButton(page, 'Sign in');
         await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
       }
