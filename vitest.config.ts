@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,7 +7,7 @@ export default defineConfig({
     // Each test file has its own database and server, so files can share a worker's loaded modules.
     isolate: false,
     // More servers at once could exceed PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -14,7 +14,7 @@ export default defineConfig({
   globalSetup: './support/build-preview.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     launchOptions: { executablePath: findChromium() },
@@ -26,9 +26,9 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [
-    { name: 'behaviour', testDir: 'behaviour' },
+    { name: 'behaviour', testDir: 'behaviour', fullyParallel: true },
     { name: 'screenshots-390x844', testDir: 'screenshots' },
     { name: 'screenshots-360x640', testDir: 'screenshots', use: { viewport: { width: 360, height: 640 } } },
-    { name: 'bench', testDir: 'bench' },
+    { name: 'bench', testDir: 'bench', workers: 1 },
   ],
 });
