@@ -37,6 +37,35 @@ it.each([
   expect(events.at(-1)).toMatchObject({ unverified });
 });
 
+describe('a restart', () => {
+  it('during the wait for a position sends the step unverified, with the time of the tap', async () => {
+    const { fixture, load, phone } = await openDriverHome('Departure');
+    const { getCurrentPosition } = phone.device.location;
+    getCurrentPosition.mockReturnValue(new Promise(() => undefined));
+    await pressButton('On site');
+    await waitFor(() => expect(getCurrentPosition).toHaveBeenCalled());
+    const restartedAt = Date.now();
+
+    await phone.restartApp();
+
+    const event = (await waitForTrip(fixture, load, { status_name: 'On site' })).events.at(-1);
+    expect(event.unverified).toBe(true);
+    expect(Date.parse(event.at)).toBeLessThanOrEqual(restartedAt);
+  });
+
+  it('does not enqueue a step that the phone has refused', async () => {
+    const { fixture, phone } = await openDriverHome('Departure');
+    phone.network.goOffline();
+    phone.device.location.setPosition(fixture.plant);
+    await pressButton('On site');
+    await screen.findByText('Ask dispatcher');
+
+    await phone.restartApp();
+
+    expect(phone.getSession().queue.store.getState().pendingItems).toEqual([]);
+  });
+});
+
 describe('"Ask dispatcher"', () => {
   async function askDispatcher({ isOffline = false } = {}) {
     const trip = await openDriverHome('Departure');

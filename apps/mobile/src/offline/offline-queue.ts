@@ -15,7 +15,7 @@ type ResponseListener = (response: { item: QueueItem; body: object; isAccepted: 
 export interface OfflineQueue {
   store: QueueStore;
   /** Resolves as soon as the write is stored on the phone; it is sent in the background. */
-  enqueueWrite(write: QueuedWrite, label: QueueItemLabel): Promise<void>;
+  enqueueWrite(write: QueuedWrite, label: QueueItemLabel, draftId?: string): Promise<void>;
   /** Sends the pending items in order. It never rejects: what fails stays queued and is retried with backoff. */
   syncItems(): Promise<void>;
   addResponseListener(listener: ResponseListener): () => void;
@@ -83,8 +83,8 @@ export function createOfflineQueue(store: QueueStore, api: ApiClient): OfflineQu
   return {
     store,
     syncItems,
-    async enqueueWrite(write, label) {
-      await store.addItem(write, label);
+    async enqueueWrite(write, label, draftId) {
+      await store.addItem(write, label, draftId);
       void syncItems();
     },
     addResponseListener(listener) {

@@ -12,7 +12,10 @@ export interface QueueState {
 
 /** The queue's items, one storage key each. An item reaches the storage before it reaches the state. */
 export interface QueueStore extends Omit<StoreApi<QueueState>, 'setState'> {
-  addItem(write: QueuedWrite, label: QueueItemLabel): Promise<void>;
+  /** Replaces the draft that has this `id`, if there is one. */
+  addItem(write: QueuedWrite, label: QueueItemLabel, id?: string): Promise<void>;
+  /** Writes only to the storage, so the item becomes pending if the app restarts before it is replaced or removed. */
+  saveDraft(write: QueuedWrite, label: QueueItemLabel, id: string): Promise<void>;
   replaceItem(item: QueueItem): Promise<void>;
   /** The state changes first, so that a failing storage cannot keep a sent item at the head of the queue. */
   removeItem(id: string): Promise<void>;
@@ -31,6 +34,11 @@ export async function openQueueStore(storage: JsonStorage<QueueItem>): Promise<Q
   const { setState, ...readableStore } = createStore(() => groupItems([...itemsById.values()]));
   const mutex = new Mutex();
 
+  function createItem(write: QueuedWrite, label: QueueItemLabel, id: string): QueueItem {
+    const sequence = Math.max(0, ...Array.from(itemsById.values(), (item) => item.sequence)) + 1;
+    return { ...write, format_version: 1, id, sequence, created_at: new Date().toISOString(), label, refusal: null };
+  }
+
   async function saveItem(item: QueueItem): Promise<void> {
     await storage.writeValue(item.id, item);
     itemsById.set(item.id, item);
@@ -39,12 +47,8 @@ export async function openQueueStore(storage: JsonStorage<QueueItem>): Promise<Q
 
   return {
     ...readableStore,
-    addItem: (write, label) =>
-      mutex.runExclusive(() => {
-        const sequence = Math.max(0, ...Array.from(itemsById.values(), (item) => item.sequence)) + 1;
-        const created_at = new Date().toISOString();
-        return saveItem({ ...write, format_version: 1, id: uuid.v4(), sequence, created_at, label, refusal: null });
-      }),
+    addItem: (write, label, id = uuid.v4()) => mutex.runExclusive(() => saveItem(createItem(write, label, id))),
+    saveDraft: (write, label, id) => mutex.runExclusive(() => storage.writeValue(id, createItem(write, label, id))),
     replaceItem: (item) => mutex.runExclusive(() => saveItem(item)),
     removeItem: (id) =>
       mutex.runExclusive(async () => {

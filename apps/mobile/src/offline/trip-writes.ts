@@ -1,12 +1,14 @@
 import type { TripStatus } from '@pourpace/shared/schemas/trip-statuses';
 import type { Trip } from '@pourpace/shared/schemas/trips';
 import { t } from 'i18next';
-import uuid from 'react-native-uuid';
 import type { DevicePosition } from '../device/location';
 import type { OfflineQueue } from './offline-queue';
+import type { QueuedWrite, QueueItemLabel } from './queue-item';
 import type { TripStep } from './trip-projection';
 
 export interface StepAttempt {
+  /** Identifies both the status event and its queue item. */
+  id: string;
   status: TripStatus;
   /** The device time of the tap. */
   at: string;
@@ -14,13 +16,9 @@ export interface StepAttempt {
   isOverrideRequested: boolean;
 }
 
-export function enqueueStep(
-  queue: OfflineQueue,
-  trip: Trip,
-  { status, at, position, isOverrideRequested }: StepAttempt,
-): Promise<void> {
+function createStepWrite(trip: Trip, { id, status, at, position, isOverrideRequested }: StepAttempt): QueuedWrite {
   const body = {
-    id: uuid.v4(),
+    id,
     status_id: status.id,
     workflow_version: trip.workflow.workflow_version,
     at,
@@ -28,10 +26,24 @@ export function enqueueStep(
     lng: position?.lng,
     accuracy_m: position?.accuracy_m,
   };
-  return queue.enqueueWrite(
-    { type: 'step', load_id: trip.id, body, override_requested: isOverrideRequested },
-    { title: status.name, subtitle: trip.site_name },
-  );
+  return { type: 'step', load_id: trip.id, body, override_requested: isOverrideRequested };
+}
+
+function createStepLabel(trip: Trip, { status }: StepAttempt): QueueItemLabel {
+  return { title: status.name, subtitle: trip.site_name };
+}
+
+/** If the app is killed before `enqueueStep` or `discardStepDraft`, the draft is sent after the restart. */
+export function saveStepDraft(queue: OfflineQueue, trip: Trip, attempt: StepAttempt): Promise<void> {
+  return queue.store.saveDraft(createStepWrite(trip, attempt), createStepLabel(trip, attempt), attempt.id);
+}
+
+export function discardStepDraft(queue: OfflineQueue, attempt: StepAttempt): Promise<void> {
+  return queue.store.removeItem(attempt.id);
+}
+
+export function enqueueStep(queue: OfflineQueue, trip: Trip, attempt: StepAttempt): Promise<void> {
+  return queue.enqueueWrite(createStepWrite(trip, attempt), createStepLabel(trip, attempt), attempt.id);
 }
 
 export function enqueueUndo(queue: OfflineQueue, trip: Trip, step: TripStep): Promise<void> {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { findCurrentTrip } from '../../src/offline/trip-projection';
 import { enqueueStep } from '../../src/offline/trip-writes';
 import { listSessionTrips } from '../../src/tracking/session-trips';
@@ -22,6 +23,7 @@ export function getTrips(phone) {
 export async function tapNextStep(phone, { loadId, position = null, at = new Date().toISOString() } = {}) {
   const trip = loadId ? getTrips(phone).find(({ id }) => id === loadId) : findCurrentTrip(getTrips(phone));
   await enqueueStep(phone.getSession().queue, trip, {
+    id: randomUUID(),
     status: trip.nextStatus,
     at,
     position,

@@ -2,10 +2,12 @@ import { checkGeofence, getRequiredGeofence } from '@pourpace/shared/rules/geofe
 import type { TripStatus } from '@pourpace/shared/schemas/trip-statuses';
 import { t } from 'i18next';
 import { useRef, useState } from 'react';
+import uuid from 'react-native-uuid';
 import type { LocationService } from '../../device/location';
 import { useDevice } from '../../hooks/use-runtime';
 import { useTripWrites } from '../../hooks/use-trip-writes';
 import type { DriverTrip, TripStep } from '../../offline/trip-projection';
+import type { StepAttempt } from '../../offline/trip-writes';
 import { requestConfirmation } from '../../store/dialog.store';
 import { findPosition, findRecentPosition } from '../../tracking/find-position';
 import { describeDistance } from '../sync/describe-refusal';
@@ -50,15 +52,14 @@ function confirmOverrideRequest(status: TripStatus, distanceMeters: number): Pro
 
 export function useTripSteps(): TripStepActions {
   const { location, haptics } = useDevice();
-  const { enqueueStep, enqueueUndo } = useTripWrites();
+  const { saveStepDraft, discardStepDraft, enqueueStep, enqueueUndo } = useTripWrites();
   const [phase, setPhase] = useState<TripStepActions['phase']>('idle');
   // A second tap can arrive before the render that disables the button.
   const isLocked = useRef(false);
 
-  /** Resolves to false if the driver cancels. */
-  async function storeStep(trip: DriverTrip, status: TripStatus): Promise<boolean> {
-    const at = new Date().toISOString();
-    if (status.is_terminal && !(await confirmTerminalStep(status))) return false;
+  /** Adds the position to the draft and enqueues it. Resolves to false if the driver cancels. */
+  async function completeStepDraft(trip: DriverTrip, attempt: StepAttempt): Promise<boolean> {
+    const { status } = attempt;
     // A step never depends on the permission, so a failed prompt counts as a denial.
     if (trip.steps.length === 0) await requestLocationPermission(location).catch(() => undefined);
 
@@ -66,11 +67,25 @@ export function useTripSteps(): TripStepActions {
     const position = await (geofence ? findPosition(location) : findRecentPosition(location));
     const check = checkGeofence(geofence, position ?? {});
     if (check.result === 'outside') {
+      await discardStepDraft(attempt);
       haptics.playFeedback('warning');
       if (!(await confirmOverrideRequest(status, check.distance_m))) return false;
     }
-    await enqueueStep(trip, { status, at, position, isOverrideRequested: check.result === 'outside' });
+    await enqueueStep(trip, { ...attempt, position, isOverrideRequested: check.result === 'outside' });
     return true;
+  }
+
+  /** Resolves to false if the driver cancels. */
+  async function storeStep(trip: DriverTrip, status: TripStatus): Promise<boolean> {
+    const attempt = { id: uuid.v4(), status, at: new Date().toISOString(), position: null, isOverrideRequested: false };
+    if (status.is_terminal && !(await confirmTerminalStep(status))) return false;
+    await saveStepDraft(trip, attempt);
+    try {
+      return await completeStepDraft(trip, attempt);
+    } catch (error) {
+      await discardStepDraft(attempt);
+      throw error;
+    }
   }
 
   function unlockButtons(): void {
