@@ -77,6 +77,17 @@ it.each([
   expect(errors).toMatchObject([{ row: 2, field, reason }]);
 });
 
+it.each(['Total', 'TOTAL:', 'Grand total;12', 'Subtotal', 'Total customers (12)'])(
+  'reports the summary row %s',
+  (row) => {
+    expect(readCustomers(FILE + row).errors).toMatchObject([{ row: 3, reason: 'summary_row' }]);
+  },
+);
+
+it.each(['Total Groundworks', 'Total;;;office@example.test'])('reads the row %s as a customer', (row) => {
+  expect(readCustomers(FILE + row).customers).toHaveLength(2);
+});
+
 it('numbers rows as a spreadsheet does', () => {
   const { errors } = readCustomers('Customers\n\nname,email\n"Elm\nHomes",\n\nOak Homes,office');
 

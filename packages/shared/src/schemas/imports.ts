@@ -58,6 +58,7 @@ export type ImportErrorReason =
   | 'coordinate_invalid'
   | 'digits_lost'
   | 'formula_failed'
+  | 'summary_row'
   | 'too_many_cells'
   | 'quote_misplaced'
   | 'tax_id_conflict'

@@ -17,6 +17,8 @@ const MAX_QUOTED_VALUE_LENGTH = 60;
 /** Excel saves a long number as "4.41615E+11" unless its column is formatted as text. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|NUM!|DIV\/0!|NULL!)$/;
+/** A label such as "Total", "Grand total:" or "Total customers (12)". */
+const SUMMARY_LABEL_PATTERN = /^(grand |sub-?)?(totals?|sum|count)([\s\d:.,()]|customers?|records?|rows?)*$/i;
 
 export interface ValidRow {
   rowNumber: number;
@@ -84,6 +86,13 @@ function findFormulaError({ rowNumber, cells }: FileRow): ImportError | null {
   return { row: rowNumber, field, reason: 'formula_failed', message: `${field}: ${value} is a formula error`, value };
 }
 
+/** "Total" can also be a company's name, so the row is reported instead of skipped. */
+function findSummaryRowError({ rowNumber, cells }: FileRow): ImportError | null {
+  if (!SUMMARY_LABEL_PATTERN.test(cells.name) || cells.email || cells.site_name) return null;
+  const message = `name: ${cells.name} is the label of a summary row`;
+  return { row: rowNumber, field: 'name', reason: 'summary_row', message, value: cells.name };
+}
+
 function convertIssue({ rowNumber, cells }: FileRow, issue: z.core.$ZodIssue): ImportError {
   const field = issue.path[0] as ImportColumn;
   const value = cells[field].slice(0, MAX_QUOTED_VALUE_LENGTH);
@@ -97,8 +106,8 @@ export function validateRows(fileRows: FileRow[]): { rows: ValidRow[]; errors: I
   for (const fileRow of fileRows) {
     const hasSite = SITE_COLUMNS.some((column) => fileRow.cells[column] !== '');
     const result = (hasSite ? rowWithSiteSchema : rowWithoutSiteSchema).safeParse(fileRow.cells);
-    const formulaError = findFormulaError(fileRow);
-    if (formulaError) errors.push(formulaError);
+    const rowError = findSummaryRowError(fileRow) ?? findFormulaError(fileRow);
+    if (rowError) errors.push(rowError);
     else if (result.success) rows.push({ rowNumber: fileRow.rowNumber, customer: result.data });
     else errors.push(...result.error.issues.map((issue) => convertIssue(fileRow, issue)));
   }

@@ -65,6 +65,7 @@ export const imports = {
     coordinate_invalid: '“{{value}}” is not a position in degrees, such as 53.4808.',
     digits_lost: 'The spreadsheet shortened this number to “{{value}}”. Format the column as text and enter it again.',
     formula_failed: 'A formula left “{{value}}” in this cell. Enter the value, or empty the cell.',
+    summary_row: '“{{value}}” looks like a total. Delete the row or, if it is a customer, enter its full name.',
     too_many_cells: 'This row has more cells than there are headings. Put text that has a comma in quotation marks.',
     quote_misplaced: 'A quotation mark in this row is not closed. Remove it or add the second one.',
     tax_id_conflict: 'Row {{otherRow}} has the same tax ID under another name. Use one name, or correct the tax ID.',
