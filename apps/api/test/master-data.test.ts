@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { getBody } from './support/api-client.ts';
 import { createCompanyFixture, createUser } from './support/company-fixture.ts';
@@ -39,6 +40,20 @@ describe.each(Object.keys(BUILDERS_BY_PATH))('%s', (path) => {
     await getBody(admin.post(path, input));
 
     expect((await admin.get(path)).body.items).toContainEqual(expect.objectContaining({ ...input, active: true }));
+  });
+
+  it('answers a repeated id with the stored record', async () => {
+    const input = buildInput(path, { id: randomUUID() });
+    const record = await getBody(admin.post(path, input));
+
+    expect(await getBody(admin.post(path, input))).toEqual(record);
+  });
+
+  it("answers a POST with the id of another company's record with 404", async () => {
+    const input = buildInput(path, { customer_id: otherCompany.customer.id });
+    const { id } = await getBody(otherCompany.admin.post(path, input));
+
+    expect((await admin.post(path, buildInput(path, { id }))).status).toBe(404);
   });
 
   it('changes only the fields of a PATCH', async () => {
@@ -168,7 +183,9 @@ describe('with an assigned load', async () => {
 
 describe('test standards', () => {
   it('gives a new company the ASTM and EN defaults', async () => {
-    const { items } = await getBody(otherCompany.admin.get('/test-standards'));
+    const newCompany = await createCompanyFixture(server);
+
+    const { items } = await getBody(newCompany.admin.get('/test-standards'));
 
     expect(items).toMatchObject([
       { code: 'ASTM C39', specimen: 'cylinder', ages_days: [7, 28] },

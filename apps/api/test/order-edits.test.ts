@@ -164,7 +164,7 @@ it('accepts another customer and site before a load starts', async () => {
 it.each(['customer_id', 'site_id', 'mix_id'])('refuses another %s once a load has started', async (field) => {
   const pour = await createRunningPour();
   const { customer, site } = await createCustomerFixture(pour.admin, { name: 'Pennine Civils' });
-  const mix = await getBody(pour.admin.post('/mix-designs', { ...pour.mix, code: 'C40/50' }));
+  const mix = await getBody(pour.admin.post('/mix-designs', { ...pour.mix, id: undefined, code: 'C40/50' }));
   const otherIds = { customer_id: customer.id, site_id: site.id, mix_id: mix.id };
 
   const response = await patchOrder(pour, { [field]: otherIds[field] });
@@ -186,7 +186,7 @@ it('refuses another mix once an assigned load has a sample', async () => {
   const fixture = await createQualityFixture(server);
   const load = await createAssignedLoad(fixture);
   await createSample(fixture, { load_id: load.id });
-  const mix = await getBody(fixture.admin.post('/mix-designs', { ...fixture.mix, code: 'C40/50' }));
+  const mix = await getBody(fixture.admin.post('/mix-designs', { ...fixture.mix, id: undefined, code: 'C40/50' }));
 
   const response = await fixture.dispatcher.patch(`/orders/${load.order_id}`, { mix_id: mix.id });
 

@@ -166,7 +166,7 @@ describe('notifications', () => {
   it('tell a driver about a new site', async () => {
     const pour = await createPour(server);
     await putAssignment(pour, pour.loads[0]);
-    const { body: site } = await pour.dispatcher.post('/sites', { ...pour.site, name: 'Depot Yard' });
+    const { body: site } = await pour.dispatcher.post('/sites', { ...pour.site, id: undefined, name: 'Depot Yard' });
 
     await patchOrder(pour, { site_id: site.id });
 

@@ -45,6 +45,22 @@ it('keeps the input when saving fails', async () => {
   expect(screen.getByLabelText('Standard code')).toHaveDisplayValue('EN 12390-3');
 });
 
+it('stores one record, with the latest input, when saving is repeated after a lost response', async () => {
+  const { admin } = await createCompanyFixture(api);
+  const { network } = await openRecord(admin, 'Plants', 'Add plant');
+  network.dropResponses(/^POST \/plants/);
+  await enterText('Plant name', 'West');
+  await enterText('Coordinates', '53.5, -2.3');
+  await pressButton('Save');
+  await screen.findByText(/^The server cannot be reached/);
+  network.goOnline();
+
+  await saveRecord({ 'Plant name': 'West Plant' });
+
+  const { items } = await getBody(admin.get('/plants'));
+  expect(items.map(({ name }) => name)).toEqual(['North Plant', 'West Plant']);
+});
+
 it('reads test ages from a typed list', async () => {
   const { admin } = await createCompanyFixture(api);
   await openRecord(admin, 'Test standards', 'ASTM C39');

@@ -37,7 +37,7 @@ describe('a new order', () => {
 
   it("takes the values of the site's latest order, except those that the user has typed", async () => {
     const fixture = await createCompanyFixture(api);
-    const mix = await getBody(fixture.admin.post('/mix-designs', { ...fixture.mix, code: 'C40/50' }));
+    const mix = await getBody(fixture.admin.post('/mix-designs', { ...fixture.mix, id: undefined, code: 'C40/50' }));
     await createDraftOrder({ ...fixture, mix }, { pour_rate: '12' });
     await openOrders(fixture.dispatcher);
     await pressButton('New order');

@@ -1,4 +1,5 @@
-import type { Kysely, Selectable, Updateable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
 import { createFieldError, createNotFoundError } from '../http/api-error.ts';
 import type { Database, Tables } from './database.ts';
 import type { CompanyTable } from './tables/common.ts';
@@ -29,6 +30,21 @@ export async function getCompanyRecord<Name extends CompanyTableName>(
     .where('id', '=', key.id)
     .executeTakeFirstOrThrow(() => createNotFoundError(table, key.id));
   return row as Selectable<Tables[Name]>;
+}
+
+/** Repeating an `id` returns that row unchanged, so a retry after a lost response inserts no second row. */
+export async function insertCompanyRecord<Name extends CompanyTableName>(
+  db: Database,
+  table: Name,
+  values: Insertable<Tables[Name]> & Insertable<CompanyTable>,
+): Promise<Selectable<Tables[Name]>> {
+  const key = { company_id: values.company_id, id: values.id ?? randomUUID() };
+  await narrowDatabase(db)
+    .insertInto(table as string)
+    .values({ ...values, ...key })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+  return getCompanyRecord(db, table, key);
 }
 
 /** Applies `changes`, which may be empty, to one of the company's rows and returns the row. */

@@ -7,7 +7,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import uuid from 'react-native-uuid';
 import { deleteRecord, fetchRecord, patchRecord, postRecord, type RecordPath } from '../services/records.service';
 import { useApi } from './use-session';
 
@@ -23,9 +24,20 @@ export function useRecord<Item>(path: RecordPath, id: string | null | undefined)
   return useQuery({ queryKey: [path, id], queryFn: id ? () => fetchRecord<Item>(api, path, id) : skipToken });
 }
 
+/** Creates one record. Every attempt sends the same id, so a retry after a lost response creates no second one. */
 export function useCreateRecord(path: RecordPath): UseMutationResult<MasterRecord, Error, object> {
   const api = useApi();
-  return useMutation({ mutationKey: [path, 'create'], mutationFn: (input) => postRecord(api, path, input) });
+  const recordId = useRef<string | null>(null);
+
+  async function createRecord(input: object): Promise<MasterRecord> {
+    const isRetry = recordId.current !== null;
+    recordId.current ??= uuid.v4();
+    const record = await postRecord<MasterRecord>(api, path, { ...input, id: recordId.current });
+    // An earlier attempt may have stored values that the user has since changed.
+    return isRetry ? patchRecord(api, path, record.id, input) : record;
+  }
+
+  return useMutation({ mutationKey: [path, 'create'], mutationFn: createRecord });
 }
 
 export function useUpdateRecord(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, nameSchema, searchQuerySchema } from './common.ts';
+import { createTextSchema, idSchema, nameSchema, searchQuerySchema } from './common.ts';
 
 export const customerInputSchema = z.object({
   name: nameSchema,
@@ -12,6 +12,8 @@ export const customerInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type CustomerInput = z.output<typeof customerInputSchema>;
+export const newCustomerSchema = customerInputSchema.extend({ id: idSchema.optional() });
+export type NewCustomer = z.output<typeof newCustomerSchema>;
 export const customerChangesSchema = customerInputSchema.partial();
 
 export const customerQuerySchema = searchQuerySchema.extend({ active: z.stringbool().optional() });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createDecimalSchema, createTextSchema } from './common.ts';
+import { createDecimalSchema, createTextSchema, idSchema } from './common.ts';
 
 export const mixDesignInputSchema = z.object({
   code: createTextSchema(40).min(1),
@@ -10,6 +10,8 @@ export const mixDesignInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type MixDesignInput = z.output<typeof mixDesignInputSchema>;
+export const newMixDesignSchema = mixDesignInputSchema.extend({ id: idSchema.optional() });
+export type NewMixDesign = z.output<typeof newMixDesignSchema>;
 export const mixDesignChangesSchema = mixDesignInputSchema.partial();
 
 export interface MixDesign extends Required<MixDesignInput> {

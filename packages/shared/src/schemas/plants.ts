@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createTextSchema, geofenceRadiusSchema, latitudeSchema, longitudeSchema, nameSchema } from './common.ts';
+import {
+  createTextSchema,
+  geofenceRadiusSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+} from './common.ts';
 
 export const plantInputSchema = z.object({
   name: nameSchema,
@@ -10,6 +17,8 @@ export const plantInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type PlantInput = z.output<typeof plantInputSchema>;
+export const newPlantSchema = plantInputSchema.extend({ id: idSchema.optional() });
+export type NewPlant = z.output<typeof newPlantSchema>;
 export const plantChangesSchema = plantInputSchema.partial();
 
 export interface Plant extends Required<PlantInput> {

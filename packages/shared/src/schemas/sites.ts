@@ -22,6 +22,8 @@ export const siteInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type SiteInput = z.output<typeof siteInputSchema>;
+export const newSiteSchema = siteInputSchema.extend({ id: idSchema.optional() });
+export type NewSite = z.output<typeof newSiteSchema>;
 export const siteChangesSchema = siteInputSchema.omit({ customer_id: true }).partial();
 
 export const siteQuerySchema = searchQuerySchema.extend({

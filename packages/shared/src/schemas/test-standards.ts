@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from './common.ts';
+import { createTextSchema, idSchema } from './common.ts';
 
 export const MAX_TEST_AGE_DAYS = 365;
 export const MAX_TEST_AGE_COUNT = 8;
@@ -23,6 +23,8 @@ export const testStandardInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type TestStandardInput = z.output<typeof testStandardInputSchema>;
+export const newTestStandardSchema = testStandardInputSchema.extend({ id: idSchema.optional() });
+export type NewTestStandard = z.output<typeof newTestStandardSchema>;
 export const testStandardChangesSchema = testStandardInputSchema.partial();
 
 export interface TestStandard extends Required<TestStandardInput> {

@@ -11,6 +11,8 @@ export const truckInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type TruckInput = z.output<typeof truckInputSchema>;
+export const newTruckSchema = truckInputSchema.extend({ id: idSchema.optional() });
+export type NewTruck = z.output<typeof newTruckSchema>;
 export const truckChangesSchema = truckInputSchema.partial();
 
 export const unfinishedLoadQuerySchema = z

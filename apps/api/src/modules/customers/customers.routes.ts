@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { customerChangesSchema, customerInputSchema, customerQuerySchema } from '@pourpace/shared/schemas/customers';
+import { customerChangesSchema, newCustomerSchema, customerQuerySchema } from '@pourpace/shared/schemas/customers';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -14,7 +14,7 @@ export function createCustomersRouter(context: ServerContext): Router {
   });
 
   router.post('/customers', requirePermission('customers:write'), async (request, response) => {
-    const input = customerInputSchema.parse(request.body);
+    const input = newCustomerSchema.parse(request.body);
     response.status(201).json(await createCustomer(context, getCurrentUser(request), input));
   });
 

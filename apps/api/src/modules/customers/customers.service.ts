@@ -1,7 +1,12 @@
 import type { Page } from '@pourpace/shared/schemas/common';
-import type { Customer, CustomerInput, CustomerQuery } from '@pourpace/shared/schemas/customers';
+import type { Customer, CustomerInput, NewCustomer, CustomerQuery } from '@pourpace/shared/schemas/customers';
 import type { ServerContext } from '../../context.ts';
-import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import {
+  deleteCompanyRecord,
+  getCompanyRecord,
+  insertCompanyRecord,
+  updateCompanyRecord,
+} from '../../db/company-records.ts';
 import { matchSearch } from '../../db/search.ts';
 import { fetchPage, NAME_ORDER } from '../../http/pagination.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
@@ -26,13 +31,9 @@ export function getCustomer({ db }: ServerContext, { company_id }: CurrentUser, 
 export function createCustomer(
   { db }: ServerContext,
   { company_id }: CurrentUser,
-  input: CustomerInput,
+  input: NewCustomer,
 ): Promise<Customer> {
-  return db
-    .insertInto('customers')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertCompanyRecord(db, 'customers', { ...input, company_id });
 }
 
 export function updateCustomer(

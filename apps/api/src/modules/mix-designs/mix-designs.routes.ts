@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { mixDesignChangesSchema, mixDesignInputSchema } from '@pourpace/shared/schemas/mix-designs';
+import { mixDesignChangesSchema, newMixDesignSchema } from '@pourpace/shared/schemas/mix-designs';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -20,7 +20,7 @@ export function createMixDesignsRouter(context: ServerContext): Router {
   });
 
   router.post('/mix-designs', requirePermission('mixes:write'), async (request, response) => {
-    const input = mixDesignInputSchema.parse(request.body);
+    const input = newMixDesignSchema.parse(request.body);
     response.status(201).json(await createMixDesign(context, getCurrentUser(request), input));
   });
 

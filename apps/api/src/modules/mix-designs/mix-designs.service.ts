@@ -1,6 +1,11 @@
-import type { MixDesign, MixDesignInput } from '@pourpace/shared/schemas/mix-designs';
+import type { MixDesign, MixDesignInput, NewMixDesign } from '@pourpace/shared/schemas/mix-designs';
 import type { ServerContext } from '../../context.ts';
-import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import {
+  deleteCompanyRecord,
+  getCompanyRecord,
+  insertCompanyRecord,
+  updateCompanyRecord,
+} from '../../db/company-records.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 
 export function listMixDesigns({ db }: ServerContext, { company_id }: CurrentUser): Promise<MixDesign[]> {
@@ -14,13 +19,9 @@ export function getMixDesign({ db }: ServerContext, { company_id }: CurrentUser,
 export function createMixDesign(
   { db }: ServerContext,
   { company_id }: CurrentUser,
-  input: MixDesignInput,
+  input: NewMixDesign,
 ): Promise<MixDesign> {
-  return db
-    .insertInto('mix_designs')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertCompanyRecord(db, 'mix_designs', { ...input, company_id });
 }
 
 export function updateMixDesign(

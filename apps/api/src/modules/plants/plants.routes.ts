@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { plantChangesSchema, plantInputSchema } from '@pourpace/shared/schemas/plants';
+import { plantChangesSchema, newPlantSchema } from '@pourpace/shared/schemas/plants';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -14,7 +14,7 @@ export function createPlantsRouter(context: ServerContext): Router {
   });
 
   router.post('/plants', requirePermission('settings:write'), async (request, response) => {
-    const input = plantInputSchema.parse(request.body);
+    const input = newPlantSchema.parse(request.body);
     response.status(201).json(await createPlant(context, getCurrentUser(request), input));
   });
 

@@ -1,6 +1,11 @@
-import type { Plant, PlantInput } from '@pourpace/shared/schemas/plants';
+import type { Plant, PlantInput, NewPlant } from '@pourpace/shared/schemas/plants';
 import type { ServerContext } from '../../context.ts';
-import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import {
+  deleteCompanyRecord,
+  getCompanyRecord,
+  insertCompanyRecord,
+  updateCompanyRecord,
+} from '../../db/company-records.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 import { publishMasterDataUpdate } from '../master-data/master-data-events.ts';
@@ -13,12 +18,8 @@ export function getPlant({ db }: ServerContext, { company_id }: CurrentUser, id:
   return getCompanyRecord(db, 'plants', { company_id, id });
 }
 
-export function createPlant({ db }: ServerContext, { company_id }: CurrentUser, input: PlantInput): Promise<Plant> {
-  return db
-    .insertInto('plants')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export function createPlant({ db }: ServerContext, { company_id }: CurrentUser, input: NewPlant): Promise<Plant> {
+  return insertCompanyRecord(db, 'plants', { ...input, company_id });
 }
 
 export function updatePlant(

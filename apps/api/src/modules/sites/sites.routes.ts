@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { siteChangesSchema, siteInputSchema, siteQuerySchema } from '@pourpace/shared/schemas/sites';
+import { siteChangesSchema, newSiteSchema, siteQuerySchema } from '@pourpace/shared/schemas/sites';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -14,7 +14,7 @@ export function createSitesRouter(context: ServerContext): Router {
   });
 
   router.post('/sites', requirePermission('customers:write'), async (request, response) => {
-    const input = siteInputSchema.parse(request.body);
+    const input = newSiteSchema.parse(request.body);
     response.status(201).json(await createSite(context, getCurrentUser(request), input));
   });
 

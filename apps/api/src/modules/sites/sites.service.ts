@@ -1,7 +1,12 @@
 import type { Page } from '@pourpace/shared/schemas/common';
-import type { Site, SiteInput, SiteQuery } from '@pourpace/shared/schemas/sites';
+import type { Site, SiteInput, NewSite, SiteQuery } from '@pourpace/shared/schemas/sites';
 import type { ServerContext } from '../../context.ts';
-import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import {
+  deleteCompanyRecord,
+  getCompanyRecord,
+  insertCompanyRecord,
+  updateCompanyRecord,
+} from '../../db/company-records.ts';
 import { matchSearch } from '../../db/search.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { fetchPage, NAME_ORDER } from '../../http/pagination.ts';
@@ -26,12 +31,8 @@ export function getSite({ db }: ServerContext, { company_id }: CurrentUser, id: 
   return getCompanyRecord(db, 'sites', { company_id, id });
 }
 
-export function createSite({ db }: ServerContext, { company_id }: CurrentUser, input: SiteInput): Promise<Site> {
-  return db
-    .insertInto('sites')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export function createSite({ db }: ServerContext, { company_id }: CurrentUser, input: NewSite): Promise<Site> {
+  return insertCompanyRecord(db, 'sites', { ...input, company_id });
 }
 
 export function updateSite(

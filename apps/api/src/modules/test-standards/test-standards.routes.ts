@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { testStandardChangesSchema, testStandardInputSchema } from '@pourpace/shared/schemas/test-standards';
+import { testStandardChangesSchema, newTestStandardSchema } from '@pourpace/shared/schemas/test-standards';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -20,7 +20,7 @@ export function createTestStandardsRouter(context: ServerContext): Router {
   });
 
   router.post('/test-standards', requirePermission('settings:write'), async (request, response) => {
-    const input = testStandardInputSchema.parse(request.body);
+    const input = newTestStandardSchema.parse(request.body);
     response.status(201).json(await createTestStandard(context, getCurrentUser(request), input));
   });
 

@@ -1,6 +1,11 @@
-import type { TestStandard, TestStandardInput } from '@pourpace/shared/schemas/test-standards';
+import type { TestStandard, TestStandardInput, NewTestStandard } from '@pourpace/shared/schemas/test-standards';
 import type { ServerContext } from '../../context.ts';
-import { deleteCompanyRecord, getCompanyRecord, updateCompanyRecord } from '../../db/company-records.ts';
+import {
+  deleteCompanyRecord,
+  getCompanyRecord,
+  insertCompanyRecord,
+  updateCompanyRecord,
+} from '../../db/company-records.ts';
 import type { CurrentUser } from '../auth/accounts.ts';
 
 export function listTestStandards({ db }: ServerContext, { company_id }: CurrentUser): Promise<TestStandard[]> {
@@ -14,13 +19,9 @@ export function getTestStandard({ db }: ServerContext, { company_id }: CurrentUs
 export function createTestStandard(
   { db }: ServerContext,
   { company_id }: CurrentUser,
-  input: TestStandardInput,
+  input: NewTestStandard,
 ): Promise<TestStandard> {
-  return db
-    .insertInto('test_standards')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertCompanyRecord(db, 'test_standards', { ...input, company_id });
 }
 
 export function updateTestStandard(

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@pourpace/shared/schemas/common';
-import { truckChangesSchema, truckInputSchema, unfinishedLoadQuerySchema } from '@pourpace/shared/schemas/trucks';
+import { truckChangesSchema, newTruckSchema, unfinishedLoadQuerySchema } from '@pourpace/shared/schemas/trucks';
 import { Router } from 'express';
 import type { ServerContext } from '../../context.ts';
 import { getCurrentUser, requirePermission } from '../../http/authentication.ts';
@@ -15,7 +15,7 @@ export function createTrucksRouter(context: ServerContext): Router {
   });
 
   router.post('/trucks', requirePermission('settings:write'), async (request, response) => {
-    const input = truckInputSchema.parse(request.body);
+    const input = newTruckSchema.parse(request.body);
     response.status(201).json(await createTruck(context, getCurrentUser(request), input));
   });
 

@@ -1,9 +1,10 @@
-import type { Truck, TruckInput } from '@pourpace/shared/schemas/trucks';
+import type { Truck, TruckInput, NewTruck } from '@pourpace/shared/schemas/trucks';
 import type { ServerContext } from '../../context.ts';
 import {
   assertRecordActive,
   deleteCompanyRecord,
   getCompanyRecord,
+  insertCompanyRecord,
   updateCompanyRecord,
 } from '../../db/company-records.ts';
 import type { Database } from '../../db/database.ts';
@@ -56,17 +57,9 @@ export function getTruck({ db }: ServerContext, { company_id }: CurrentUser, id:
   return getCompanyRecord(db, 'trucks', { company_id, id });
 }
 
-export async function createTruck(
-  { db }: ServerContext,
-  { company_id }: CurrentUser,
-  input: TruckInput,
-): Promise<Truck> {
+export async function createTruck({ db }: ServerContext, { company_id }: CurrentUser, input: NewTruck): Promise<Truck> {
   await assertReferencesActive(db, company_id, input);
-  return db
-    .insertInto('trucks')
-    .values({ ...input, company_id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertCompanyRecord(db, 'trucks', { ...input, company_id });
 }
 
 export function updateTruck(
