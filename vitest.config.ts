@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
     // Each test file has its own database and server, so files can share a worker's loaded modules.
     isolate: false,
     // More servers at once could exceed PostgreSQL's default of 100 connections.
-    maxWorkers: 3,
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

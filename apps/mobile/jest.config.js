@@ -1,10 +1,13 @@
 const { availableParallelism } = require('node:os');
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    // React Native ships its renderer compiled.
+    transformIgnorePatterns: [...transformIgnorePatterns, '/react-native/Libraries/Renderer/implementations/'],
     setupFiles: ['<rootDir>/test/support/library-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/console-check.ts', '<rootDir>/test/support/timer-cleanup.ts'],
   };

@@ -1,4 +1,5 @@
 // The dev entry point of the API: the real server with stand-ins for mail, push, geocoding and single sign-on.
+import { argon2Hasher } from '../../apps/api/src/adapters/password-hasher.ts';
 import { configSchema, readConfigOrExit } from '../../apps/api/src/config.ts';
 import { createPool } from '../../apps/api/src/db/database.ts';
 import { migrateDatabase } from '../../apps/api/src/db/migrate.ts';
@@ -34,6 +35,7 @@ const { context } = await createServer({
   pool,
   logger,
   clock,
+  passwordHasher: argon2Hasher,
   mailer: consoleMailer,
   geocoder: fakeGeocoder,
   pushSender: createRecordingPushSender(),

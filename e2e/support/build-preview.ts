@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 
@@ -7,7 +8,7 @@ const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/preview', import.meta
 
 /** Exports the preview and serves it on a free loopback port until the tests end. */
 export default async function buildPreview() {
-  execSync('npx expo export --platform web --no-minify', {
+  execSync(`npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`, {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.ts';
 import type { GeocoderService } from './adapters/geocoder.ts';
 import type { Mailer } from './adapters/mailer.ts';
+import type { PasswordHasher } from './adapters/password-hasher.ts';
 import type { PushSender } from './adapters/push-sender.ts';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
@@ -16,6 +17,7 @@ export interface ServerDependencies {
   pool: pg.Pool;
   logger: Logger;
   clock: Clock;
+  passwordHasher: PasswordHasher;
   mailer: Mailer | null;
   geocoder: GeocoderService | null;
   pushSender: PushSender | null;

@@ -1,6 +1,7 @@
 import { systemClock } from './adapters/clock.ts';
 import { createNominatimGeocoder } from './adapters/geocoder.ts';
 import { createSmtpMailer } from './adapters/mailer.ts';
+import { argon2Hasher } from './adapters/password-hasher.ts';
 import { createWebhookPushSender } from './adapters/push-sender.ts';
 import { configSchema, readConfigOrExit } from './config.ts';
 import { createDatabase, createPool } from './db/database.ts';
@@ -26,6 +27,7 @@ const server = await createServer({
   pool,
   logger,
   clock: systemClock,
+  passwordHasher: argon2Hasher,
   mailer: config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null,
   geocoder: config.GEOCODER_URL ? createNominatimGeocoder(config.GEOCODER_URL) : null,
   pushSender: config.PUSH_WEBHOOK_URL ? createWebhookPushSender(config.PUSH_WEBHOOK_URL, createDatabase(pool)) : null,

@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createFirstAdmin } from './support/company-fixture.ts';
 import { createTemporaryDatabase } from './support/databases.ts';
 import { startServerForFile } from './support/file-server.ts';
-import { runProductionProcess } from './support/production-process.ts';
+import { runProductionProcess, startProductionProcess } from './support/production-process.ts';
 
 const server = await startServerForFile();
 
@@ -26,5 +27,15 @@ describe('the production entry point', () => {
     const result = await runProductionProcess({ DATABASE_URL: server.database.url, PORT: new URL(server.url).port });
 
     expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(/^Cannot start .*EADDRINUSE.*\n$/) });
+  });
+
+  it('hashes passwords with Argon2id at 19 MiB and two passes', async () => {
+    const { url, stop } = await startProductionProcess({ DATABASE_URL: server.database.url });
+    onTestFinished(() => stop());
+
+    const { id } = await createFirstAdmin({ ...server, url });
+
+    const user = await server.context.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+    expect(user.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
   });
 });

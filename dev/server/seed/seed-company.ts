@@ -1,7 +1,6 @@
 import type { Customer } from '@pourpace/shared/schemas/customers';
 import type { Plant } from '@pourpace/shared/schemas/plants';
 import type { Role } from '@pourpace/shared/schemas/users';
-import { hash } from '@node-rs/argon2';
 import type { Company } from '@pourpace/shared/schemas/company';
 import { getBody, type ApiClient } from '../../../apps/api/test/support/api-client.ts';
 import { COMPANY_NAME, CUSTOMERS, MIX_DESIGNS, PLANTS } from './company-data.ts';
@@ -18,7 +17,11 @@ interface SeedUser {
 
 /** Inserted directly, so that seeding sends no invitations. Resolves to the user's id. */
 async function insertUser({ context }: DevServer, user: SeedUser): Promise<string> {
-  const values = { ...user, password_hash: await hash(DEV_PASSWORD), joined_at: context.clock.getNow() };
+  const values = {
+    ...user,
+    password_hash: await context.passwordHasher.hashPassword(DEV_PASSWORD),
+    joined_at: context.clock.getNow(),
+  };
   const { id } = await context.db.insertInto('users').values(values).returning('id').executeTakeFirstOrThrow();
   return id;
 }

@@ -1,3 +1,4 @@
+import { hash } from '@node-rs/argon2';
 import { configSchema } from '../../src/config.ts';
 import type { ServerContext, ServerDependencies } from '../../src/context.ts';
 import { createPool } from '../../src/db/database.ts';
@@ -9,6 +10,9 @@ import { createAdjustableClock, type AdjustableClock } from './adjustable-clock.
 import type { ApiTarget } from './api-client.ts';
 import { createTemporaryDatabase, type TemporaryDatabase } from './databases.ts';
 import { fakeGeocoder } from './fake-geocoder.ts';
+
+/** At the production cost, hashing takes half of a company fixture's time. */
+const minimumCostHasher = { hashPassword: (password: string) => hash(password, { memoryCost: 8, timeCost: 1 }) };
 
 export interface TestServerOptions extends Partial<
   Pick<ServerDependencies, 'logger' | 'mailer' | 'geocoder' | 'pushSender'>
@@ -50,6 +54,7 @@ export async function startTestServer({
     pool,
     logger,
     clock,
+    passwordHasher: minimumCostHasher,
     mailer: null,
     geocoder: fakeGeocoder,
     pushSender: null,

@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { PasswordChange, PasswordReset, TokenPair } from '@pourpace/shared/schemas/auth';
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
@@ -59,7 +58,7 @@ export async function resetPassword(
   clientAddress: string,
 ): Promise<TokenPair> {
   const userId = await verifyAccountCode(context, { code, purpose: 'password_reset', clientAddress });
-  const passwordHash = await hash(password);
+  const passwordHash = await context.passwordHasher.hashPassword(password);
   const tokens = await runTransaction(context, async ({ db }) => {
     const user = await storePasswordHash(db, userId, passwordHash);
     await consumeAccountCode(db, userId, code);
@@ -79,7 +78,7 @@ export async function changePassword(
 ): Promise<void> {
   if (!(await findUserByLogin(context, { email, password: current_password }, clientAddress)))
     throw createFieldError('current_password', 'password_incorrect', 'does not match the stored password');
-  const passwordHash = await hash(new_password);
+  const passwordHash = await context.passwordHasher.hashPassword(new_password);
   await runTransaction(context, async ({ db }) => {
     await storePasswordHash(db, id, passwordHash);
     await revokeAccountCodes(db, id);

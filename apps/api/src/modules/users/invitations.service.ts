@@ -1,4 +1,3 @@
-import { hash } from '@node-rs/argon2';
 import type { InvitationAcceptance, InvitationPreview, TokenPair } from '@pourpace/shared/schemas/auth';
 import type { InvitedUser, UserInvitation } from '@pourpace/shared/schemas/users';
 import type { ServerContext } from '../../context.ts';
@@ -89,7 +88,7 @@ export async function acceptInvitation(
   clientAddress: string,
 ): Promise<TokenPair> {
   const userId = await verifyAccountCode(context, { code, purpose: 'invitation', clientAddress });
-  const password_hash = await hash(password);
+  const password_hash = await context.passwordHasher.hashPassword(password);
   return runTransaction(context, async ({ db, now }) => {
     const user = await db
       .updateTable('users')
