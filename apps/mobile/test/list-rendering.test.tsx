@@ -54,7 +54,8 @@ async function openOrderList(rowCount) {
   serveOrders(phone, orders);
   await phone.openApp();
   await openMenuItem('Orders');
-  await screen.findByText('Row 2');
+  // The list mounts the rows below the viewport in a later frame.
+  await screen.findByText(`Row ${MAX_MOUNTED_ROW_COUNT - 1}`);
   return { fixture, phone, orders };
 }
 
