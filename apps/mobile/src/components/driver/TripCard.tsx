@@ -1,7 +1,6 @@
 import { DISCHARGE_WARNING_MINUTES } from '@pourpace/shared/rules/attention';
 import { isLoadFinished } from '@pourpace/shared/rules/order-state';
 import { getLocalDate, getMinutesBetween } from '@pourpace/shared/rules/time';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -10,6 +9,7 @@ import { formatDuration, joinDetails } from '../../i18n/formatter';
 import type { DriverTrip } from '../../offline/trip-projection';
 import { colors } from '../../theme/theme';
 import { LoadHeadline } from '../loads/LoadHeadline';
+import { ChatButton } from '../messages/ChatButton';
 import { Button } from '../ui/Button';
 import { HeroCard } from '../ui/Card';
 import { Figure } from '../ui/Figure';
@@ -38,7 +38,6 @@ function TimeFigure({ trip }: { trip: DriverTrip }): ReactNode {
 
 function TripShortcuts({ trip }: { trip: DriverTrip }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { contact_phone } = trip.site;
   const destination = trip.steps.length === 0 ? trip.plant : trip.site;
   return (
@@ -61,13 +60,7 @@ function TripShortcuts({ trip }: { trip: DriverTrip }): ReactNode {
           onPress={() => openDialer(contact_phone)}
         />
       )}
-      <Button
-        fill
-        variant="secondary"
-        icon="chatbubble"
-        label={t('driver.chat')}
-        onPress={() => navigation.navigate('Thread', { orderId: trip.order_id })}
-      />
+      <ChatButton orderId={trip.order_id} />
     </Row>
   );
 }

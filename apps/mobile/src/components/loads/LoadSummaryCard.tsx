@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/use-formatter';
 import { usePermission } from '../../hooks/use-session';
 import { NO_VALUE } from '../../i18n/formatter';
+import { ChatButton } from '../messages/ChatButton';
 import { Button, type ButtonProps } from '../ui/Button';
 import { HeroCard } from '../ui/Card';
 import { Figure } from '../ui/Figure';
@@ -26,9 +27,7 @@ function LoadLinks({ trip: { id: loadId, order_id: orderId, state } }: { trip: T
   return (
     <Row style={{ flexWrap: 'wrap' }}>
       <LinkButton icon="receipt" label={t('loads.openOrder')} onPress={() => navigate('OrderDetail', { orderId })} />
-      {canReadMessages && (
-        <LinkButton icon="chatbubble" label={t('loads.openThread')} onPress={() => navigate('Thread', { orderId })} />
-      )}
+      {canReadMessages && <ChatButton orderId={orderId} />}
       {canReadPositions && state === 'active' && (
         <LinkButton icon="map" label={t('loads.openMap')} onPress={() => navigate('LiveMap', { loadId })} />
       )}

@@ -7,6 +7,7 @@ import { useLiveTruck, type LiveTruck } from '../../hooks/use-live-positions';
 import { useNow } from '../../hooks/use-now';
 import { formatNumber, joinDetails, NO_VALUE } from '../../i18n/formatter';
 import { colors, spacing } from '../../theme/theme';
+import { ChatButton } from '../messages/ChatButton';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -96,13 +97,7 @@ export function TruckSheet({ load, onClose }: { load: FleetLoad; onClose(): void
       <TripProgress load={load} />
       <TripFigures load={load} truck={truck} />
       <Row>
-        <Button
-          fill
-          variant="secondary"
-          icon="chatbubble"
-          label={t('driver.chat')}
-          onPress={() => navigation.navigate('Thread', { orderId: load.order_id })}
-        />
+        <ChatButton orderId={load.order_id} />
         <Button
           fill
           label={t('tracking.openLoad')}

@@ -10,7 +10,6 @@ export const driver = {
   overLimit: 'Over the limit',
   navigate: 'Navigate',
   call: 'Call',
-  chat: 'Chat',
   noMapsApp: 'No maps app could be opened on this phone.',
   cannotCall: 'This phone cannot call {{phoneNumber}}.',
   loadAtPlant: 'Load at {{plant}}',

@@ -8,6 +8,7 @@ import { useFormatter } from '../../../hooks/use-formatter';
 import type { OrderWithLoads } from '../../../hooks/use-orders';
 import { usePermission } from '../../../hooks/use-session';
 import { colors } from '../../../theme/theme';
+import { ChatButton } from '../../messages/ChatButton';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/Card';
@@ -24,15 +25,7 @@ function OrderShortcuts({ load }: { load: Load }): ReactNode {
   const date = getLocalDate(load.scheduled_at, useFormatter().timezone);
   return (
     <Row>
-      {canReadMessages && (
-        <Button
-          fill
-          variant="secondary"
-          icon="chatbubble"
-          label={t('loads.openThread')}
-          onPress={() => navigation.navigate('Thread', { orderId: load.order_id })}
-        />
-      )}
+      {canReadMessages && <ChatButton orderId={load.order_id} />}
       <Button
         fill
         variant="secondary"
