@@ -1,35 +1,17 @@
 // These tests mount no React tree: they call the tracker as the background location task does.
 import { isPositionStale } from '@pourpace/shared/rules/staleness';
 import { waitFor } from '@testing-library/react-native';
-import { createCompanyFixture } from '../../api/test/support/company-fixture.ts';
-import { createTrackedLoad, getMinutesAgo } from '../../api/test/support/fleet-builders.ts';
+import { getMinutesAgo } from '../../api/test/support/fleet-builders.ts';
 import { postMessage } from '../../api/test/support/message-builders.ts';
-import { createAssignedLoad, fetchTrip } from '../../api/test/support/order-builders.ts';
+import { fetchTrip } from '../../api/test/support/order-builders.ts';
 import { fetchMarkers, TRIP_ENDINGS } from '../../api/test/support/position-builders.ts';
 import { enqueueRejection } from '../src/offline/trip-writes';
 import { listSessionTrips } from '../src/tracking/session-trips';
-import { api } from './support/api';
 import { buildDevicePosition } from './support/fakes/location';
-import { createDriverPhone, tapNextStep } from './support/headless-driver';
+import { tapNextStep } from './support/headless-driver';
 import { runWithFullStorage } from './support/storage';
+import { createTripPhone, deliverPosition, listShownTitles, ROAD } from './support/trip-phone';
 import { waitForTrip } from './support/trips';
-
-const ROAD = { lat: 53.49, lng: -2.26 };
-
-/** A signed-in driver whose load started an hour ago and is at `statusName`, or has not started without one. */
-async function createTripPhone(statusName) {
-  const fixture = await createCompanyFixture(api);
-  const load = await (statusName
-    ? createTrackedLoad(fixture, { statusName, positions: [] })
-    : createAssignedLoad(fixture));
-  const phone = await createDriverPhone(fixture.driver);
-  await phone.runtime.tracker.syncSharing();
-  return { fixture, load, phone, location: phone.device.location };
-}
-
-function deliverPosition(phone, values = {}) {
-  return phone.runtime.tracker.handlePositions([buildDevicePosition({ ...ROAD, ...values })]);
-}
 
 function enqueueLoadRejection(phone) {
   const [trip] = listSessionTrips(phone.getSession());
@@ -40,11 +22,6 @@ function enqueueLoadRejection(phone) {
 function recordBatches(phone) {
   const { mock } = jest.spyOn(phone.getSession().api, 'sendRequest');
   return () => mock.calls.filter(([{ url }]) => url === '/positions').map(([{ data }]) => data.positions);
-}
-
-function listShownTitles(phone, pattern) {
-  const { calls } = phone.device.notifications.showNotification.mock;
-  return calls.map(([{ title }]) => title).filter((title) => pattern.test(title));
 }
 
 describe('after a background launch', () => {
@@ -275,37 +252,5 @@ describe('when the driver signs out during a trip', () => {
     await phone.getSession().tripCache.refreshTrips();
 
     await waitForTrip(fixture, load, { location_off: false });
-  });
-});
-
-describe('the arrival prompt', () => {
-  it('is shown once, also across a restart', async () => {
-    const { fixture, phone } = await createTripPhone('Departure');
-
-    await deliverPosition(phone, fixture.site);
-    phone.killApp();
-    await deliverPosition(phone, fixture.site);
-
-    expect(listShownTitles(phone, /reached/)).toEqual(['You have reached Harbor Tower']);
-  });
-
-  it('does not advance the status', async () => {
-    const { fixture, load, phone } = await createTripPhone('Departure');
-
-    await deliverPosition(phone, fixture.site);
-
-    expect((await fetchTrip(fixture, load)).status_name).toBe('Departure');
-  });
-
-  it.each([
-    ['outside the geofence', 'Departure', () => ROAD],
-    ['for an inaccurate position', 'Departure', ({ site }) => ({ ...site, accuracy_m: 2000 })],
-    ['when the next status requires no geofence', 'On site', ({ site }) => site],
-  ])('is not shown %s', async (_description, statusName, getPosition) => {
-    const { fixture, phone } = await createTripPhone(statusName);
-
-    await deliverPosition(phone, getPosition(fixture));
-
-    expect(listShownTitles(phone, /reached/)).toEqual([]);
   });
 });
